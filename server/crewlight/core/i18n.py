@@ -1,0 +1,48 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date
+from enum import StrEnum
+
+from babel import negotiate_locale
+from babel.dates import format_date
+
+
+class Language(StrEnum):
+    EN = "en"
+    FR = "fr"
+
+
+@dataclass(frozen=True)
+class LocalizedText:
+    """User-facing text in every supported language."""
+
+    en: str
+    fr: str
+
+    def translate(self, language: Language) -> str:
+        return self.fr if language is Language.FR else self.en
+
+    def format(self, **values: object) -> "LocalizedText":
+        """Fill the {placeholders} of a template. A LocalizedText value is translated."""
+        return build_localized_text(
+            lambda language: self.translate(language).format_map(
+                {
+                    name: value.translate(language) if isinstance(value, LocalizedText) else value
+                    for name, value in values.items()
+                }
+            )
+        )
+
+
+def build_localized_text(render: Callable[[Language], str]) -> LocalizedText:
+    return LocalizedText(en=render(Language.EN), fr=render(Language.FR))
+
+
+def localize_date(value: date, pattern: str = "EEE d MMM") -> LocalizedText:
+    return build_localized_text(lambda language: format_date(value, pattern, locale=language))
+
+
+def negotiate_language(accept_language: str) -> Language:
+    """Return the first supported language of an Accept-Language header, or English."""
+    preferred = [item.partition(";")[0].strip().lower() for item in accept_language.split(",")]
+    return Language(negotiate_locale(preferred, list(Language), sep="-") or Language.EN)

@@ -1,0 +1,22 @@
+"""Paths of app screens. They match lib/navigation/linking.ts and are stored in notifications."""
+
+from datetime import date
+from typing import Literal
+from uuid import UUID
+
+ShootTab = Literal["overview", "positions", "crew", "schedule", "documents"]
+
+MY_APPLICATIONS_PATH = "/my-shoots?section=applications"
+OWN_PROFILE_PATH = "/profile"
+
+
+def build_shoot_path(shoot_id: UUID, tab: ShootTab = "overview", day: date | None = None) -> str:
+    return f"/shoot/{shoot_id}?tab={tab}" + (f"&date={day}" if day else "")
+
+
+def build_listing_path(position_id: UUID) -> str:
+    return f"/listing/{position_id}"
+
+
+def build_invite_path(token: str) -> str:
+    return f"/invite/{token}"

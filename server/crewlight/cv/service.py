@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewlight.cv.models import CvEntry
+from crewlight.shoots.models import Membership
+
+
+async def create_cv_entries(session: AsyncSession, shoot_id: UUID) -> None:
+    rows = select(
+        func.gen_random_uuid(), Membership.user_id, Membership.shoot_id, Membership.role
+    ).where(Membership.shoot_id == shoot_id)
+    await session.execute(
+        insert(CvEntry)
+        .from_select(["id", "user_id", "shoot_id", "role"], rows)
+        .on_conflict_do_nothing()
+    )

@@ -1,0 +1,57 @@
+"""Image decoding, and re-encoding as upright JPEG without metadata."""
+
+from io import BytesIO
+from typing import BinaryIO
+
+import pillow_heif
+from PIL import Image, ImageOps
+
+from crewlight.files.errors import DamagedFileError, TooManyPixelsError
+from crewlight.files.store import FileVariant
+
+MAX_MEGAPIXELS = 64
+MAX_EDGE_PIXELS = {FileVariant.PREVIEW: 1600, FileVariant.THUMBNAIL: 400}
+
+pillow_heif.register_heif_opener()
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode.startswith("I"):
+        # convert() clips 16-bit samples instead of scaling them.
+        image = image.point(lambda sample: sample / 256).convert("L")
+    if not image.has_transparency_data:
+        return image if image.mode == "RGB" else image.convert("RGB")
+    background = Image.new("RGBA", image.size, "white")
+    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
+
+
+def _decode_image(content: BinaryIO) -> Image.Image:
+    content.seek(0)
+    try:
+        image = Image.open(content, formats=["JPEG", "PNG", "HEIF"])
+        if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
+            raise Image.DecompressionBombError
+        # A JPEG decodes faster, and in less memory, directly at a reduced scale.
+        max_edge = MAX_EDGE_PIXELS[FileVariant.PREVIEW]
+        image.draft(None, (max_edge, max_edge))
+        ImageOps.exif_transpose(image, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS) from error
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+        raise DamagedFileError from error
+    return image
+
+
+def render_variants(content: BinaryIO) -> dict[FileVariant, bytes]:
+    image = _decode_image(content)
+    # A CMYK or greyscale profile does not describe the converted pixels.
+    icc_profile = image.info.get("icc_profile") if image.mode.startswith("RGB") else None
+    image = _convert_to_rgb(image)
+    image.info = {}
+    variants = {}
+    for variant, max_edge in MAX_EDGE_PIXELS.items():
+        image.thumbnail((max_edge, max_edge))
+        output = BytesIO()
+        image.save(output, "JPEG", quality=85, icc_profile=icc_profile)
+        variants[variant] = output.getvalue()
+    return variants

@@ -1,0 +1,30 @@
+"""An in-process API client, shared by the seed and the tests."""
+
+import json
+from pathlib import Path
+
+from fastapi import FastAPI
+from httpx import ASGITransport, AsyncClient
+
+PASSWORD: str = json.loads((Path(__file__).parent / "seed/data/login.json").read_bytes())[
+    "password"
+]
+
+
+class ApiClient(AsyncClient):
+    """Signed out until `register_account`, which sets the attributes below."""
+
+    id: str
+    email: str
+    access_token: str
+    refresh_token: str
+
+    def __init__(self, app: FastAPI) -> None:
+        super().__init__(transport=ASGITransport(app), base_url="http://localhost", trust_env=False)
+
+    async def register_account(self, email: str) -> None:
+        response = await self.post("/auth/register", json={"email": email, "password": PASSWORD})
+        tokens = response.raise_for_status().json()
+        self.id, self.email = tokens["account_id"], email
+        self.access_token, self.refresh_token = tokens["access_token"], tokens["refresh_token"]
+        self.headers["Authorization"] = f"Bearer {self.access_token}"

@@ -1,0 +1,5 @@
+from dev.seed.context import SeedContext
+
+
+async def seed_crew(context: SeedContext) -> None:
+    """TODO: not implemented."""

@@ -1,0 +1,483 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "fr", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("is_suspended", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
+    )
+    op.create_table(
+        "attempt_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_attempt_counters")),
+    )
+    op.create_index(
+        op.f("ix_attempt_counters_expires_at"), "attempt_counters", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_auth_sessions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_account_id"), "auth_sessions", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum("image", "document", name="filepurpose", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("has_preview", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["accounts.id"], name=op.f("fk_files_uploader_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_index(
+        op.f("ix_files_uploader_id_created_at"),
+        "files",
+        ["uploader_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_outbox_messages_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_account_id"), "outbox_messages", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("photo_file_id", sa.Uuid(), nullable=True),
+        sa.Column("trades", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("region", sa.Text(), nullable=True),
+        sa.Column("bio", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("demo_reel_url", sa.Text(), nullable=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["accounts.id"], name=op.f("fk_users_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_file_id"], ["files.id"], name=op.f("fk_users_photo_file_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(op.f("ix_users_photo_file_id"), "users", ["photo_file_id"], unique=False)
+    op.create_index(
+        op.f("ix_users_search_vector"),
+        "users",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "match_prefs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("trades", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("regions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("genres", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_match_prefs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_match_prefs")),
+    )
+    op.create_index(
+        op.f("ix_match_prefs_trades_regions"),
+        "match_prefs",
+        ["trades", "regions"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
+        "notification_prefs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("disabled_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_mail_enabled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_notification_prefs_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_notification_prefs")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "match",
+                "application",
+                "invite",
+                "document",
+                "call",
+                "shoot",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_path", sa.Text(), nullable=False),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_actor_id"),
+        "notifications",
+        ["actor_id"],
+        unique=False,
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "shoots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "genre",
+            sa.Enum(
+                "fiction",
+                "documentary",
+                "advertising",
+                "music_video",
+                "short_film",
+                "feature_film",
+                "other",
+                name="genre",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("cover_file_id", sa.Uuid(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("location_city", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("public", "private", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "published",
+                "wrapped",
+                "archived",
+                name="shootstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("safety_note", sa.Text(), nullable=True),
+        sa.Column("nearest_hospital", sa.Text(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_shoots_date_order")),
+        sa.ForeignKeyConstraint(
+            ["cover_file_id"], ["files.id"], name=op.f("fk_shoots_cover_file_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_shoots_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shoots")),
+    )
+    op.create_index(op.f("ix_shoots_cover_file_id"), "shoots", ["cover_file_id"], unique=False)
+    op.create_index(
+        op.f("ix_shoots_end_date"),
+        "shoots",
+        ["end_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'published'"),
+    )
+    op.create_index(op.f("ix_shoots_owner_id"), "shoots", ["owner_id"], unique=False)
+    op.create_table(
+        "cv_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_cv_entries_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_cv_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cv_entries")),
+        sa.UniqueConstraint("user_id", "shoot_id", name=op.f("uq_cv_entries_user_id_shoot_id")),
+    )
+    op.create_index(op.f("ix_cv_entries_shoot_id"), "cv_entries", ["shoot_id"], unique=False)
+    op.create_table(
+        "match_alerts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_match_alerts_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_match_alerts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "shoot_id", name=op.f("pk_match_alerts")),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column("is_editor", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_memberships_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("shoot_id", "user_id", name=op.f("uq_memberships_shoot_id_user_id")),
+    )
+    op.create_index(op.f("ix_memberships_user_id"), "memberships", ["user_id"], unique=False)
+    op.create_table(
+        "positions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("trade", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("job", "casting", name="positionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("day_rate", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("available_from", sa.Date(), nullable=False),
+        sa.Column("headcount", sa.Integer(), nullable=False),
+        sa.Column("filled_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "filled", "closed", name="positionstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("day_rate >= 0", name=op.f("ck_positions_day_rate_range")),
+        sa.CheckConstraint(
+            "filled_count BETWEEN 0 AND headcount", name=op.f("ck_positions_filled_count_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_positions_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_positions")),
+    )
+    op.create_index(op.f("ix_positions_shoot_id"), "positions", ["shoot_id"], unique=False)
+    op.create_table(
+        "applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position_id", sa.Uuid(), nullable=False),
+        sa.Column("applicant_id", sa.Uuid(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("is_contact_shared", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                "withdrawn",
+                name="applicationstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["applicant_id"],
+            ["users.id"],
+            name=op.f("fk_applications_applicant_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["position_id"],
+            ["positions.id"],
+            name=op.f("fk_applications_position_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_applications")),
+        sa.UniqueConstraint(
+            "position_id", "applicant_id", name=op.f("uq_applications_position_id_applicant_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_applications_applicant_id_created_at_id"),
+        "applications",
+        ["applicant_id", "created_at", "id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_applications_applicant_id_created_at_id"), table_name="applications")
+    op.drop_table("applications")
+    op.drop_index(op.f("ix_positions_shoot_id"), table_name="positions")
+    op.drop_table("positions")
+    op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_table("match_alerts")
+    op.drop_index(op.f("ix_cv_entries_shoot_id"), table_name="cv_entries")
+    op.drop_table("cv_entries")
+    op.drop_index(op.f("ix_shoots_owner_id"), table_name="shoots")
+    op.drop_index(
+        op.f("ix_shoots_end_date"),
+        table_name="shoots",
+        postgresql_where=sa.text("status = 'published'"),
+    )
+    op.drop_index(op.f("ix_shoots_cover_file_id"), table_name="shoots")
+    op.drop_table("shoots")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_actor_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.drop_table("notifications")
+    op.drop_table("notification_prefs")
+    op.drop_index(
+        op.f("ix_match_prefs_trades_regions"), table_name="match_prefs", postgresql_using="gin"
+    )
+    op.drop_table("match_prefs")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
+    op.drop_index(op.f("ix_users_photo_file_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_account_id"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
+    op.drop_index(op.f("ix_files_uploader_id_created_at"), table_name="files")
+    op.drop_table("files")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_account_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_attempt_counters_expires_at"), table_name="attempt_counters")
+    op.drop_table("attempt_counters")
+    op.drop_table("accounts")
