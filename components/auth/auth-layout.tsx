@@ -1,0 +1,70 @@
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScrollView } from '@/components/ui/form/form-scroll-view';
+import { Icon } from '@/components/ui/icon';
+import { BackButton } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { ThemeScope } from '@/components/ui/theme-scope';
+import { WELCOME_ILLUSTRATION } from '@/constants/covers';
+import { PALETTES } from '@/constants/theme';
+
+const { background } = PALETTES.dark;
+const SCRIM_COLORS = [`${background}40`, `${background}00`, `${background}B3`, background] as const;
+
+interface AuthLayoutProps {
+  title: string;
+  subtitle: string;
+  hasBackButton?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of the signed-out screens, dark in both schemes. */
+export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLayoutProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <ThemeScope scheme="dark" className="flex-1 bg-background">
+      <StatusBar style="light" />
+      <FormScrollView>
+        <View
+          className="-mx-4 -mt-1 grow justify-between gap-16 px-4"
+          style={{ paddingTop: insets.top + 8 }}
+        >
+          <Image
+            accessibilityLabel=""
+            source={WELCOME_ILLUSTRATION}
+            style={StyleSheet.absoluteFill}
+          />
+          <LinearGradient
+            colors={SCRIM_COLORS}
+            locations={[0, 0.4, 0.78, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+          <View className="min-h-11 flex-row items-center gap-2">
+            {hasBackButton ? (
+              <BackButton variant="overlay" />
+            ) : (
+              <Icon name="aperture" size={28} color="accent" />
+            )}
+            <Text variant="heading">{t('common.appName')}</Text>
+          </View>
+          <View className="gap-1.5">
+            <Text role="heading" variant="display" className="text-[34px]/[38px]">
+              {title}
+            </Text>
+            <Text color="content-muted">{subtitle}</Text>
+          </View>
+        </View>
+        <View className="gap-3" style={{ paddingBottom: insets.bottom + 8 }}>
+          {children}
+        </View>
+      </FormScrollView>
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,27 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { Avatar } from '@/components/ui/avatar';
+import { ListRow } from '@/components/ui/list-row';
+import { useCatalog } from '@/hooks/catalog/use-catalog';
+import type { UserSummary } from '@/lib/api/generated/api.schemas';
+import { joinDetails } from '@/lib/format/text';
+
+interface UserRowProps {
+  user: UserSummary;
+  /** Follows the main trade. Defaults to the user's city. */
+  detail?: string | null;
+}
+
+/** Opens the user's profile. */
+export function UserRow({ user, detail = user.city }: UserRowProps) {
+  const navigation = useNavigation();
+  const { getTradeLabel } = useCatalog();
+  return (
+    <ListRow
+      leading={<Avatar user={user} />}
+      title={user.display_name}
+      subtitle={joinDetails(user.trades.map(getTradeLabel)[0], detail)}
+      onPress={() => navigation.dispatch(StackActions.push('Profile', { userId: user.id }))}
+    />
+  );
+}

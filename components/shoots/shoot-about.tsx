@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { UserRow } from '@/components/profiles/user-row';
+import { RowGroup } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { TextSection } from '@/components/ui/text-section';
+import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { openMap } from '@/lib/device/external-links';
+
+export function ShootAbout({ shoot }: { shoot: ShootDetail }) {
+  const { t } = useTranslation();
+  const { owner, safety_note: safetyNote, nearest_hospital: hospital } = shoot;
+  return (
+    <>
+      <TextSection title={t('shoots.about')} text={shoot.description} />
+      {owner && (
+        <RowGroup>
+          <UserRow user={owner} />
+        </RowGroup>
+      )}
+      {(safetyNote !== null || hospital !== null) && (
+        <RowGroup>
+          {safetyNote !== null && (
+            <ListRow
+              leading={<IconTile icon="warning-outline" />}
+              title={t('shoots.safetyNote')}
+              subtitle={safetyNote}
+            />
+          )}
+          {hospital !== null && (
+            <ListRow
+              leading={<IconTile icon="medkit-outline" tone="danger" />}
+              title={t('shoots.nearestHospital')}
+              subtitle={hospital}
+              onPress={() => openMap(hospital)}
+            />
+          )}
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '@/components/ui/empty-state';
+import { i18n } from '@/lib/i18n/i18n';
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <View className="flex-1 justify-center bg-background px-4">
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={i18n.t('common.crash.title')}
+          message={i18n.t('common.crash.message')}
+          action={{
+            label: i18n.t('common.crash.restart'),
+            onPress: () => this.setState({ hasError: false }),
+          }}
+        />
+      </View>
+    );
+  }
+}

@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/button';
+import { FormScrollView } from '@/components/ui/form/form-scroll-view';
+import { ActionBar, Screen } from '@/components/ui/screen';
+import { BackButton, ScreenHeader } from '@/components/ui/screen-header';
+import { confirmDiscard } from '@/lib/feedback/confirmation-store';
+
+interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  control: Control<Values>;
+  submitLabel: string;
+  /** The result of useFormSubmit. */
+  onSubmit: () => void;
+  /** Leaves the screen after a successful submission. Defaults to going back. */
+  onSaved?: () => void;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A full-screen form with a submit bar above the keyboard, which asks before discarding changes. */
+export function FormScreen<Values extends FieldValues>({
+  title,
+  control,
+  submitLabel,
+  onSubmit,
+  onSaved,
+  headerActions,
+  children,
+}: FormScreenProps<Values>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const canGoBack = navigation.canGoBack();
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) =>
+    confirmDiscard(() => navigation.dispatch(data.action)),
+  );
+
+  const leaveScreen = useEffectEvent(() => {
+    if (onSaved) onSaved();
+    else if (canGoBack) navigation.goBack();
+  });
+  useEffect(() => {
+    if (isSubmitSuccessful) leaveScreen();
+  }, [isSubmitSuccessful]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={title}
+        leading={canGoBack && <BackButton icon="close" label={t('common.close')} />}
+        actions={headerActions}
+      />
+      <FormScrollView>{children}</FormScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <ActionBar>
+          <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
+        </ActionBar>
+      </KeyboardStickyView>
+    </Screen>
+  );
+}

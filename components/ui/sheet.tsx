@@ -1,0 +1,151 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { confirmDiscard } from '@/lib/feedback/confirmation-store';
+
+const TALL_SNAP_POINTS = ['92%'];
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  /** Asks before closing. */
+  hasUnsavedChanges?: boolean;
+  /** A fixed, nearly full height. The children then bring their own padding and scrollable. */
+  isTall?: boolean;
+  /** Leaves vertical drags to a native picker wheel instead of moving the sheet. */
+  hasWheel?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while mounted. Its children render outside the screen's contexts. */
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  hasUnsavedChanges = false,
+  isTall = false,
+  hasWheel = false,
+  children,
+}: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose) : onClose());
+  // The backdrop remounts if its component changes, so it reads the handler through a ref.
+  const requestCloseRef = useRef(requestClose);
+  useEffect(() => {
+    requestCloseRef.current = requestClose;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestCloseRef.current();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.6}
+        pressBehavior="none"
+      >
+        <Pressable
+          accessible={false}
+          onPress={() => requestCloseRef.current()}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
+    ),
+    [],
+  );
+
+  const content = (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={requestClose}
+      className={isTall ? 'flex-1' : ''}
+      style={{ paddingBottom: insets.bottom + 16 }}
+    >
+      <View className="flex-row items-start gap-2 pb-3 pl-4 pr-2">
+        <View className="flex-1 pt-2">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {subtitle !== undefined && <Text color="content-muted">{subtitle}</Text>}
+        </View>
+        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={requestClose} />
+      </View>
+      <View className={isTall ? 'flex-1' : 'gap-3 px-4'}>{children}</View>
+    </View>
+  );
+
+  return (
+    <Portal>
+      <Animated.View
+        accessibilityViewIsModal
+        exiting={FadeOut.duration(150)}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          onClose={onClose}
+          // Otherwise a screen reader treats the whole sheet as one element.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top + 8}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enableContentPanningGesture={!hasWheel}
+          enablePanDownToClose={!hasUnsavedChanges}
+          keyboardBehavior={isTall ? 'extend' : 'interactive'}
+          keyboardBlurBehavior="restore"
+          backdropComponent={renderBackdrop}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+        >
+          {isTall ? (
+            content
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {content}
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
+  );
+}
+
+function SheetBackground() {
+  return (
+    <View className="absolute -inset-x-px inset-y-0 rounded-t-sheet border-x border-t border-outline bg-background" />
+  );
+}
+
+function SheetHandle() {
+  return <View className="mb-1 mt-2 h-[5px] w-10 self-center rounded-full bg-outline" />;
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+
+import { ListRow } from '@/components/ui/list-row';
+import { PALETTES } from '@/constants/theme';
+import { useColors } from '@/hooks/theme/use-colors';
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
+  const trackColor = { true: PALETTES.light.success, false: useColors()['content-muted'] };
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={trackColor}
+          thumbColor="white"
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { TextInput } from 'react-native';
+
+// BottomSheetTextInput calls this on blur, and react-native-web does not define it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+// Fields draw their own focus border.
+document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');

@@ -1,0 +1,58 @@
+const { ios: englishPermissions } = require('./assets/locales/en.json');
+const { version } = require('./package.json');
+const { colors } = require('./theme.config');
+
+const APPLICATION_ID = 'app.crewlight.mobile';
+
+/**
+ * The settings that the production and development roots share.
+ * @returns {import('expo/config').ExpoConfig}
+ */
+exports.createExpoConfig = (assetDirectory = './assets') => ({
+  name: 'Crewlight',
+  slug: 'crewlight',
+  scheme: 'crewlight',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: `${assetDirectory}/icon.png`,
+  locales: { en: `${assetDirectory}/locales/en.json`, fr: `${assetDirectory}/locales/fr.json` },
+  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would copy the cached contact details of crews off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+      monochromeImage: `${assetDirectory}/adaptive-icon.png`,
+      backgroundColor: colors.hero.light,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: `${assetDirectory}/adaptive-icon.png`,
+        imageWidth: 200,
+        backgroundColor: colors.hero.light,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: englishPermissions.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
+    [
+      'expo-build-properties',
+      // notifee ships its Android library in a local Maven repository.
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+  ],
+});

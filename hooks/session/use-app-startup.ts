@@ -1,0 +1,51 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
+import { Archivo_800ExtraBold } from '@expo-google-fonts/archivo/800ExtraBold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { setApiBaseUrl } from '@/lib/api/client';
+import type { Services } from '@/lib/device/services';
+import { restorePendingLink, subscribeToLinks } from '@/lib/navigation/pending-link-store';
+import { persistSessionChanges, restoreSession } from '@/lib/session/session-persistence';
+import { useSessionStore } from '@/lib/session/session-store';
+
+const FONTS = {
+  ...Ionicons.font,
+  Archivo_700Bold,
+  Archivo_800ExtraBold,
+  Inter_400Regular,
+  Inter_600SemiBold,
+};
+
+function subscribeToAppState(): () => void {
+  const subscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state !== 'background'),
+  );
+  return () => subscription.remove();
+}
+
+/** Connects the services to the app's stores. Returns true once the first screen can render. */
+export function useAppStartup({ apiBaseUrl, networkStatus, tokenStorage }: Services): boolean {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const isRestoring = useSessionStore((session) => session.status === 'restoring');
+
+  useEffect(() => {
+    setApiBaseUrl(apiBaseUrl);
+    const unsubscribers = [
+      networkStatus.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+      persistSessionChanges(tokenStorage),
+      subscribeToAppState(),
+      subscribeToLinks(),
+    ];
+    void restorePendingLink();
+    void restoreSession(tokenStorage);
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [apiBaseUrl, networkStatus, tokenStorage]);
+
+  return (areFontsLoaded || fontError !== null) && !isRestoring;
+}

@@ -1,0 +1,132 @@
+// Generated from server/openapi.json. Do not edit.
+export const limits = {
+  "Credentials": {
+    "email": {
+      "max": 254
+    },
+    "password": {
+      "min": 1
+    }
+  },
+  "MatchPreferences": {
+    "trades": {
+      "max": 77
+    },
+    "regions": {
+      "max": 41
+    },
+    "genres": {
+      "max": 7
+    }
+  },
+  "MatchPreferencesUpdate": {
+    "trades": {
+      "max": 77
+    },
+    "regions": {
+      "max": 41
+    },
+    "genres": {
+      "max": 7
+    }
+  },
+  "NotificationPreferences": {
+    "disabled_types": {
+      "max": 6
+    }
+  },
+  "ProfileSetup": {
+    "display_name": {
+      "min": 2,
+      "max": 60
+    },
+    "trades": {
+      "min": 1,
+      "max": 5
+    },
+    "city": {
+      "max": 80
+    },
+    "bio": {
+      "max": 500
+    },
+    "phone": {
+      "max": 40
+    }
+  },
+  "ProfileUpdate": {
+    "display_name": {
+      "min": 2,
+      "max": 60
+    },
+    "trades": {
+      "min": 1,
+      "max": 5
+    },
+    "city": {
+      "max": 80
+    },
+    "bio": {
+      "max": 500
+    },
+    "phone": {
+      "max": 40
+    }
+  },
+  "RefreshRequest": {
+    "refresh_token": {
+      "max": 1000
+    }
+  },
+  "Registration": {
+    "email": {
+      "max": 254
+    },
+    "password": {
+      "min": 8
+    }
+  },
+  "ShootCreate": {
+    "title": {
+      "min": 2,
+      "max": 80
+    },
+    "description": {
+      "max": 3000
+    },
+    "location_city": {
+      "min": 1,
+      "max": 80
+    },
+    "safety_note": {
+      "max": 1000
+    },
+    "nearest_hospital": {
+      "max": 200
+    }
+  },
+  "ShootUpdate": {
+    "title": {
+      "min": 2,
+      "max": 80
+    },
+    "description": {
+      "max": 3000
+    },
+    "location_city": {
+      "min": 1,
+      "max": 80
+    },
+    "safety_note": {
+      "max": 1000
+    },
+    "nearest_hospital": {
+      "max": 200
+    }
+  },
+  "FileUpload": {
+    "file": {
+      "max": 26214400
+    }
+  }
+} as const;

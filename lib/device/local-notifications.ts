@@ -1,0 +1,73 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+} from '@notifee/react-native';
+
+import { i18n } from '@/lib/i18n/i18n';
+
+interface NotificationPress {
+  id: string;
+  target_path: string;
+}
+
+export interface LocalNotifications {
+  getPermission: () => Promise<'granted' | 'denied' | 'undetermined'>;
+  requestPermission: () => Promise<unknown>;
+  displayNotification: (
+    notification: NotificationPress & { title: string; body: string },
+  ) => Promise<void>;
+  clearNotifications: () => Promise<void>;
+  subscribeToPresses: (listener: (press: NotificationPress) => void) => () => void;
+}
+
+let pressListener: ((press: NotificationPress) => void) | null = null;
+// A press that launches the app arrives before any listener exists.
+let undeliveredPress: NotificationPress | null = null;
+
+function handleEvent({ type, detail: { notification } }: Event): Promise<void> {
+  const targetPath = notification?.data?.target_path;
+  if (type === EventType.PRESS && notification?.id && typeof targetPath === 'string') {
+    const press = { id: notification.id, target_path: targetPath };
+    if (pressListener) pressListener(press);
+    else undeliveredPress = press;
+  }
+  return Promise.resolve();
+}
+
+// notifee requires the background handler to be registered outside the React tree.
+notifee.onBackgroundEvent(handleEvent);
+notifee.onForegroundEvent((event) => void handleEvent(event));
+
+export const localNotifications: LocalNotifications = {
+  getPermission: async () => {
+    const { authorizationStatus } = await notifee.getNotificationSettings();
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+    return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  },
+  requestPermission: () => notifee.requestPermission(),
+  displayNotification: async ({ id, title, body, target_path }) => {
+    const channelId = await notifee.createChannel({
+      id: 'default',
+      name: i18n.t('notifications.title'),
+      importance: AndroidImportance.HIGH,
+    });
+    await notifee.displayNotification({
+      id,
+      title,
+      body,
+      data: { target_path },
+      android: { channelId, pressAction: { id: 'default' } },
+    });
+  },
+  clearNotifications: () => notifee.cancelAllNotifications(),
+  subscribeToPresses: (listener) => {
+    pressListener = listener;
+    if (undeliveredPress) listener(undeliveredPress);
+    undeliveredPress = null;
+    return () => {
+      pressListener = null;
+    };
+  },
+};

@@ -1,0 +1,40 @@
+// Design tokens. They feed Tailwind and constants/theme.ts.
+module.exports = {
+  colors: {
+    background: { light: '#F6F5F1', dark: '#0B0E17' },
+    surface: { light: '#FFFFFF', dark: '#151A28' },
+    'surface-muted': { light: '#ECEAE4', dark: '#232A3D' },
+    hero: { light: '#141A2E', dark: '#1E2742' },
+    content: { light: '#141A2E', dark: '#F2F1EC' },
+    'content-muted': { light: '#5B6275', dark: '#A0A7B9' },
+    outline: { light: '#E0DED6', dark: '#2A3146' },
+    primary: { light: '#141A2E', dark: '#FFB938' },
+    'on-primary': { light: '#FFFFFF', dark: '#141A2E' },
+    accent: { light: '#FFB938', dark: '#FFB938' },
+    'accent-content': { light: '#855200', dark: '#FFC75E' },
+    'accent-soft': { light: '#FFF0CE', dark: '#382C10' },
+    success: { light: '#17694A', dark: '#5FD4A0' },
+    'success-soft': { light: '#DDF2E8', dark: '#123126' },
+    info: { light: '#5238B5', dark: '#B9A6FF' },
+    'info-soft': { light: '#ECE7FF', dark: '#29234D' },
+    danger: { light: '#B4232F', dark: '#FF8A8F' },
+    'danger-soft': { light: '#FDE6E6', dark: '#3F1A20' },
+  },
+  // Each weight is its own family on a phone.
+  fontFamilies: {
+    archivo: 'Archivo_700Bold',
+    'archivo-heavy': 'Archivo_800ExtraBold',
+    inter: 'Inter_400Regular',
+    'inter-strong': 'Inter_600SemiBold',
+  },
+  typography: {
+    time: { size: 44, lineHeight: 48 },
+    display: { size: 30, lineHeight: 36 },
+    title: { size: 22, lineHeight: 28 },
+    heading: { size: 17, lineHeight: 22 },
+    body: { size: 15, lineHeight: 21 },
+    small: { size: 13, lineHeight: 18 },
+    overline: { size: 12, lineHeight: 16 },
+  },
+  radius: { badge: 7, thumbnail: 12, control: 14, card: 18, sheet: 26 },
+};
