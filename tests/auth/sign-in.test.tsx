@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { TOKENS } from '@/tests/support/fixtures/auth';
+import { buildShoot } from '@/tests/support/fixtures/shoots';
+import { fillField, pressButton } from '@/tests/support/interactions';
+import { mockRefusal, mockRoute } from '@/tests/support/mock-server';
+import { renderApp, renderSignedOutApp } from '@/tests/support/render-app';
+
+async function submitCredentials(buttonLabel = 'Sign in') {
+  await fillField('Email', 'maelle@example.org');
+  await fillField('Password', 'long enough');
+  await pressButton(buttonLabel);
+}
+
+test('sign-in writes the tokens to secure storage', async () => {
+  mockRoute('post', '/auth/login', TOKENS);
+  const services = await renderSignedOutApp();
+
+  await submitCredentials();
+
+  await screen.findByRole('tab', { name: 'Listings' });
+  expect(services.tokenStorage.writeTokens).toHaveBeenCalledWith(JSON.stringify(TOKENS));
+});
+
+test('refused sign-in shows the field error and keeps the input', async () => {
+  mockRefusal('post', '/auth/login', 401, { fields: { password: 'Wrong password.' } });
+  await renderSignedOutApp();
+
+  await submitCredentials();
+
+  expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maelle@example.org');
+});
+
+test('link opened while signed out is followed after a restart and sign-in', async () => {
+  mockRoute('post', '/auth/login', TOKENS);
+  mockRoute('get', '/shoots/shoot-1', buildShoot());
+  await renderSignedOutApp('/shoot/shoot-1');
+  await screen.unmountAsync();
+  await renderSignedOutApp();
+
+  await submitCredentials();
+
+  expect(await screen.findByText('The Last Keeper')).toBeOnTheScreen();
+});
+
+test('registration leads to Profile setup', async () => {
+  mockRoute('post', '/auth/register', TOKENS);
+  mockRefusal('get', '/users/me', 403, { code: 'profile_required' });
+  await renderSignedOutApp();
+
+  await pressButton('Create an account');
+  await submitCredentials('Create my account');
+
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('refused refresh returns to Welcome', async () => {
+  mockRefusal('get', '/users/me', 401);
+  mockRefusal('post', '/auth/refresh', 401);
+
+  await renderApp();
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

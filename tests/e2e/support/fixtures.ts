@@ -1,0 +1,23 @@
+import { type Page, test as baseTest } from '@playwright/test';
+
+type OpenApp = (user, path?: string, contextOptions?: object) => Promise<Page>;
+
+export const test = baseTest.extend<{ openApp: OpenApp }>({
+  /** Opens the app on a new "phone", signed in as `user` unless it is null. */
+  openApp: async ({ browser, baseURL }, provide) => {
+    const contexts = [];
+    const pageErrors = [];
+    await provide(async (user, path = '/', contextOptions = {}) => {
+      const localStorage = user ? [{ name: 'tokens', value: JSON.stringify(user.tokens) }] : [];
+      const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
+      const context = await browser.newContext({ storageState, ...contextOptions });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await page.goto(path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    baseTest.expect(pageErrors).toEqual([]);
+  },
+});

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+
+import { createDraft, createUser } from '@/tests/e2e/support/api';
+import { clickButton, fillField, findText, pickDateTime } from '@/tests/e2e/support/interactions';
+import {
+  buildLongText,
+  captureScreen,
+  getSeedShootId,
+  signInSeedUser,
+  test,
+} from '@/tests/screenshots/support';
+
+test('my shoots', async ({ openApp, t }) => {
+  const page = await openApp(await signInSeedUser('maelle'), '/my-shoots');
+  await findText(page, t('shoots.list.current')).waitFor();
+  await captureScreen(page, 'shoots/list');
+  await page.context().setOffline(true);
+  await findText(page, t('common.offline.title')).last().waitFor();
+  await captureScreen(page, 'shoots/list-offline');
+});
+
+test('my shoots without content', async ({ openApp, t }) => {
+  const page = await openApp(await createUser());
+  const pendingRoute = new Promise(
+    (resolve) => void page.route('**/shoots', resolve, { times: 1 }),
+  );
+  await page.getByRole('tab', { name: t('common.tabs.MyShoots') }).click();
+  await captureScreen(page, 'shoots/list-loading', { isLoading: true });
+  await (await pendingRoute).abort();
+  await captureScreen(page, 'shoots/list-error');
+  await clickButton(page, t('common.retry'));
+  await findText(page, t('shoots.list.emptyTitle')).waitFor();
+  await captureScreen(page, 'shoots/list-empty');
+});
+
+test('shoot editor', async ({ openApp, t }) => {
+  const page = await openApp(await signInSeedUser('maelle'), '/my-shoots');
+  await clickButton(page, t('shoots.newShoot'));
+  await fillField(page, t('shoots.editor.title'), 'Low Tide');
+  await fillField(page, t('shoots.editor.city'), 'Crozon');
+  await pickDateTime(page, t('shoots.editor.startDate'), '2030-05-03');
+  await pickDateTime(page, t('shoots.editor.endDate'), '2030-05-01');
+  await clickButton(page, t('shoots.editor.saveDraft'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'shoots/editor');
+  await clickButton(page, t('common.close'));
+  await captureScreen(page, 'shoots/editor-discard');
+});
+
+for (const [role, userKey, shootKey] of [
+  ['owner', 'ines', 'last_keeper'],
+  ['member', 'maelle', 'last_keeper'],
+  ['visitor', 'maelle', 'granite'],
+  ['wrapped', 'paul', 'winter_pasture'],
+]) {
+  test(`overview: ${role}`, async ({ openApp, t }) => {
+    const page = await openApp(await signInSeedUser(userKey), `/shoot/${getSeedShootId(shootKey)}`);
+    await findText(page, t('shoots.about')).waitFor();
+    await captureScreen(page, `shoots/overview-${role}`);
+  });
+}
+
+test('draft with the longest values', async ({ openApp, t }) => {
+  const owner = await createUser({ display_name: buildLongText(60) });
+  const draft = await createDraft(owner, {
+    title: buildLongText(80),
+    location_city: buildLongText(80),
+    description: buildLongText(3000),
+  });
+  const page = await openApp(owner, `/shoot/${draft.id}`);
+  await findText(page, t('shoots.about')).waitFor();
+  await captureScreen(page, 'shoots/overview-draft');
+  await clickButton(page, t('shoots.menu'));
+  await captureScreen(page, 'shoots/menu');
+  await clickButton(page, t('shoots.archive.action'));
+  await clickButton(page, t('shoots.archive.confirm'));
+  await findText(page, t('shoots.archive.done')).waitFor();
+  await captureScreen(page, 'shoots/overview-archived');
+});
+
+test('unavailable shoot', async ({ openApp, t }) => {
+  const page = await openApp(await signInSeedUser('maelle'), `/shoot/${randomUUID()}`);
+  await findText(page, t('common.goneTitle')).waitFor();
+  await captureScreen(page, 'shoots/unavailable');
+});

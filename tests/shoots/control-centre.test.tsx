@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildShoot } from '@/tests/support/fixtures/shoots';
+import { pressButton } from '@/tests/support/interactions';
+import { mockRefusal, mockRoute } from '@/tests/support/mock-server';
+import { emitSocketMessage, renderApp } from '@/tests/support/render-app';
+
+async function openShoot(overrides = {}) {
+  mockRoute('get', '/shoots/shoot-1', buildShoot(overrides));
+  const services = await renderApp('/shoot/shoot-1');
+  await screen.findByText('About the shoot');
+  return services;
+}
+
+test('publishing sends its request only after confirmation', async () => {
+  const onPublish = mockRoute('post', '/shoots/shoot-1/publish', buildShoot());
+  await openShoot({ status: 'draft' });
+  await pressButton('Publish shoot');
+  expect(onPublish).not.toHaveBeenCalled();
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Shoot published')).toBeOnTheScreen();
+});
+
+test('ended draft offers Wrap in place of Publish', async () => {
+  await openShoot({ status: 'draft', has_ended: true });
+
+  expect(screen.getByRole('button', { name: 'Wrap shoot' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Publish shoot' })).toBeNull();
+});
+
+test('owner archives from the menu', async () => {
+  mockRoute('post', '/shoots/shoot-1/archive', buildShoot({ status: 'archived' }));
+  await openShoot();
+
+  await pressButton('Shoot options');
+  await pressButton('Archive shoot');
+  await pressButton('Archive');
+
+  expect(await screen.findByText('Shoot archived')).toBeOnTheScreen();
+});
+
+test.each(['editor', 'member'])('%s sees no owner action', async (viewerRole) => {
+  await openShoot({ status: 'draft', viewer_role: viewerRole });
+
+  expect(screen.queryByRole('button', { name: /Publish shoot|Shoot options/ })).toBeNull();
+});
+
+test('visitor sees the public page without tabs', async () => {
+  await openShoot({ viewer_role: 'visitor' });
+
+  expect(screen.queryByRole('tab', { name: 'Crew' })).toBeNull();
+});
+
+test('shoot.updated event refreshes the shoot', async () => {
+  const services = await openShoot();
+  mockRoute('get', '/shoots/shoot-1', buildShoot({ title: 'Low Tide' }));
+
+  emitSocketMessage(services, { type: 'shoot.updated', shoot_id: 'shoot-1' });
+
+  expect(await screen.findByText('Low Tide')).toBeOnTheScreen();
+});
+
+test('membership.ended event replaces the shoot with the unavailable state', async () => {
+  const services = await openShoot({ viewer_role: 'member' });
+  mockRefusal('get', '/shoots/shoot-1', 404, { message: 'This shoot is private.' });
+
+  emitSocketMessage(services, { type: 'membership.ended', shoot_id: 'shoot-1' });
+
+  expect(await screen.findByText('This shoot is private.')).toBeOnTheScreen();
+});

@@ -1,0 +1,41 @@
+import { TextInput } from 'react-native';
+
+import type { DateTimePickerOptions } from '@/lib/device/date-time-picker';
+import type { Services } from '@/lib/device/services';
+import { parseWallClock } from '@/lib/format/wall-clock';
+import { TOKENS } from '@/tests/support/fixtures/auth';
+import { API_BASE_URL } from '@/tests/support/mock-server';
+
+function InlinePicker({ mode, onChange }: DateTimePickerOptions) {
+  return (
+    <TextInput aria-label="picker" onChangeText={(text) => onChange(parseWallClock(text, mode))} />
+  );
+}
+
+/** Signed in, online, with every permission granted. */
+export function createTestServices() {
+  return {
+    apiBaseUrl: API_BASE_URL,
+    createSocket: jest.fn().mockImplementation(() => ({ send: jest.fn(), close: jest.fn() })),
+    dateTimePicker: { InlinePicker },
+    imagePicker: {
+      requestAccess: jest.fn().mockResolvedValue(true),
+      pickImages: jest.fn().mockResolvedValue([]),
+    },
+    localNotifications: {
+      getPermission: jest.fn().mockResolvedValue('granted'),
+      requestPermission: jest.fn().mockResolvedValue(undefined),
+      displayNotification: jest.fn().mockResolvedValue(undefined),
+      clearNotifications: jest.fn().mockResolvedValue(undefined),
+      subscribeToPresses: jest.fn().mockReturnValue(jest.fn()),
+    },
+    networkStatus: { subscribe: jest.fn().mockReturnValue(jest.fn()) },
+    sharing: { shareText: jest.fn().mockResolvedValue(undefined) },
+    tokenStorage: {
+      readTokens: jest.fn().mockResolvedValue(JSON.stringify(TOKENS)),
+      writeTokens: jest.fn().mockResolvedValue(undefined),
+      deleteTokens: jest.fn().mockResolvedValue(undefined),
+    },
+    videoThumbnails: { createThumbnail: jest.fn().mockResolvedValue('file:///frame.jpg') },
+  } satisfies Services;
+}
