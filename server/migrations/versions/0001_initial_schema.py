@@ -385,6 +385,62 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_positions_shoot_id"), "positions", ["shoot_id"], unique=False)
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "profile",
+                "listing",
+                "document",
+                name="reporttargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_name", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("shoot_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "harassment",
+                "inappropriate",
+                "misleading",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_reports_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_reports_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "reporter_id",
+            "target_type",
+            "target_id",
+            name=op.f("uq_reports_reporter_id_target_type_target_id"),
+        ),
+    )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(op.f("ix_reports_created_at"), "reports", ["created_at"], unique=False)
+    op.create_index(op.f("ix_reports_shoot_id"), "reports", ["shoot_id"], unique=False)
+    op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("position_id", sa.Uuid(), nullable=False),
@@ -433,6 +489,10 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_applications_applicant_id_created_at_id"), table_name="applications")
     op.drop_table("applications")
+    op.drop_index(op.f("ix_reports_shoot_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_created_at"), table_name="reports")
+    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_positions_shoot_id"), table_name="positions")
     op.drop_table("positions")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")

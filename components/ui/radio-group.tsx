@@ -1,0 +1,52 @@
+import { Pressable, View } from 'react-native';
+
+import { RowGroup } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+
+interface RadioGroupProps<Value extends string> {
+  label: string;
+  options: { value: Value; label: string; detail?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A few exclusive options, all visible at once. */
+export function RadioGroup<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: RadioGroupProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <RowGroup>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              aria-label={option.label}
+              onPress={() => onChange(option.value)}
+              className="active:opacity-60"
+            >
+              <ListRow
+                title={option.label}
+                subtitle={option.detail}
+                trailing={
+                  <Icon
+                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                    size={24}
+                    color={isSelected ? 'primary' : 'content-muted'}
+                  />
+                }
+              />
+            </Pressable>
+          );
+        })}
+      </RowGroup>
+    </View>
+  );
+}
