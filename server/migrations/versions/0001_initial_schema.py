@@ -441,6 +441,37 @@ def upgrade() -> None:
     op.create_index(op.f("ix_reports_created_at"), "reports", ["created_at"], unique=False)
     op.create_index(op.f("ix_reports_shoot_id"), "reports", ["shoot_id"], unique=False)
     op.create_table(
+        "schedule_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("call_time", sa.Time(), nullable=True),
+        sa.Column("is_next_day", sa.Boolean(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("is_call", sa.Boolean(), nullable=False),
+        sa.Column("is_for_everyone", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "call_time IS NOT NULL OR NOT (is_call OR is_next_day)",
+            name=op.f("ck_schedule_entries_call_time"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"],
+            ["shoots.id"],
+            name=op.f("fk_schedule_entries_shoot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_entries")),
+    )
+    op.create_index(
+        op.f("ix_schedule_entries_shoot_id_date"),
+        "schedule_entries",
+        ["shoot_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("position_id", sa.Uuid(), nullable=False),
@@ -484,11 +515,43 @@ def upgrade() -> None:
         ["applicant_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "schedule_entry_members",
+        sa.Column("entry_id", sa.Uuid(), nullable=False),
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entry_id"],
+            ["schedule_entries.id"],
+            name=op.f("fk_schedule_entry_members_entry_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_schedule_entry_members_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "entry_id", "membership_id", name=op.f("pk_schedule_entry_members")
+        ),
+    )
+    op.create_index(
+        op.f("ix_schedule_entry_members_membership_id"),
+        "schedule_entry_members",
+        ["membership_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_schedule_entry_members_membership_id"), table_name="schedule_entry_members"
+    )
+    op.drop_table("schedule_entry_members")
     op.drop_index(op.f("ix_applications_applicant_id_created_at_id"), table_name="applications")
     op.drop_table("applications")
+    op.drop_index(op.f("ix_schedule_entries_shoot_id_date"), table_name="schedule_entries")
+    op.drop_table("schedule_entries")
     op.drop_index(op.f("ix_reports_shoot_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_created_at"), table_name="reports")
     op.drop_index(op.f("ix_reports_author_id"), table_name="reports")

@@ -1,3 +1,56 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from crewlight.api.dependencies import CurrentUserId, DatabaseSession
+from crewlight.core.pagination import Page, PageParams
+from crewlight.schedule import queries, service
+from crewlight.schedule.schemas import (
+    ScheduleDayCopy,
+    ScheduleEntryCreate,
+    ScheduleEntryDetail,
+    ScheduleEntryUpdate,
+)
 
 router = APIRouter(tags=["schedule"])
+
+
+@router.get("/shoots/{shoot_id}/schedule")
+async def list_schedule_entries(
+    shoot_id: UUID,
+    params: Annotated[PageParams, Query()],
+    session: DatabaseSession,
+    user_id: CurrentUserId,
+) -> Page[ScheduleEntryDetail]:
+    return await queries.list_entry_page(session, shoot_id, user_id, params)
+
+
+@router.post("/shoots/{shoot_id}/schedule/copy-day", status_code=204)
+async def copy_schedule_day(
+    shoot_id: UUID, values: ScheduleDayCopy, session: DatabaseSession, user_id: CurrentUserId
+) -> None:
+    await service.copy_day(session, shoot_id, user_id, values)
+
+
+@router.post("/schedule-entries", status_code=201)
+async def create_schedule_entry(
+    values: ScheduleEntryCreate, session: DatabaseSession, user_id: CurrentUserId
+) -> ScheduleEntryDetail:
+    await service.create_entry(session, user_id, values)
+    return await queries.get_entry(session, values.id)
+
+
+@router.patch("/schedule-entries/{entry_id}")
+async def update_schedule_entry(
+    entry_id: UUID, changes: ScheduleEntryUpdate, session: DatabaseSession, user_id: CurrentUserId
+) -> ScheduleEntryDetail:
+    await service.update_entry(session, entry_id, user_id, changes)
+    return await queries.get_entry(session, entry_id)
+
+
+@router.delete("/schedule-entries/{entry_id}", status_code=204)
+async def delete_schedule_entry(
+    entry_id: UUID, session: DatabaseSession, user_id: CurrentUserId
+) -> None:
+    await service.delete_entry(session, entry_id, user_id)
