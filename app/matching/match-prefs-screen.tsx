@@ -1,4 +1,13 @@
-// TODO: not implemented.
+import { MatchPrefsForm } from '@/components/matching/match-prefs-form';
+import { QueryScreen } from '@/components/ui/query-screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useMatchPrefs } from '@/hooks/matching/use-match-prefs';
+
 export function MatchPrefsScreen() {
-  return null;
+  const query = useMatchPrefs();
+  return (
+    <QueryScreen query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      {(prefs) => <MatchPrefsForm prefs={prefs} />}
+    </QueryScreen>
+  );
 }

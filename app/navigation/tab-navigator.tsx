@@ -6,12 +6,14 @@ import { NetworkScreen } from '@/app/network/network-screen';
 import { OwnProfileScreen } from '@/app/profiles/own-profile-screen';
 import { MyShootsScreen } from '@/app/shoots/my-shoots-screen';
 import { OfflineSync } from '@/components/offline/offline-sync';
+import { useDeviceNotifications } from '@/hooks/notifications/use-device-notifications';
 import type { TabParamList } from '@/lib/navigation/routes';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 /** Mounted for the whole signed-in session, so it also hosts the session-long effects. */
 export function TabNavigator() {
+  useDeviceNotifications();
   return (
     <>
       <OfflineSync />

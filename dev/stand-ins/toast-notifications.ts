@@ -3,8 +3,8 @@ import { showToast } from '@/lib/feedback/toast-store';
 
 /** Replaces notifee, whose native module exists neither in Expo Go nor in a browser. */
 export const toastNotifications: LocalNotifications = {
-  getPermission: () => Promise.resolve('granted'),
-  requestPermission: () => Promise.resolve(),
+  hasPermission: () => Promise.resolve(true),
+  requestPermission: () => Promise.resolve(true),
   displayNotification: ({ title }) => {
     showToast({ message: title, icon: 'notifications-outline' });
     return Promise.resolve();

@@ -3,7 +3,9 @@ import notifee, {
   AuthorizationStatus,
   type Event,
   EventType,
+  type NotificationSettings,
 } from '@notifee/react-native';
+import { Platform } from 'react-native';
 
 import { i18n } from '@/lib/i18n/i18n';
 
@@ -13,8 +15,8 @@ interface NotificationPress {
 }
 
 export interface LocalNotifications {
-  getPermission: () => Promise<'granted' | 'denied' | 'undetermined'>;
-  requestPermission: () => Promise<unknown>;
+  hasPermission: () => Promise<boolean>;
+  requestPermission: () => Promise<boolean>;
   displayNotification: (
     notification: NotificationPress & { title: string; body: string },
   ) => Promise<void>;
@@ -40,13 +42,18 @@ function handleEvent({ type, detail: { notification } }: Event): Promise<void> {
 notifee.onBackgroundEvent(handleEvent);
 notifee.onForegroundEvent((event) => void handleEvent(event));
 
+function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** On Android, notifee renders the title and the body as HTML. */
+function escapeMarkup(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
 export const localNotifications: LocalNotifications = {
-  getPermission: async () => {
-    const { authorizationStatus } = await notifee.getNotificationSettings();
-    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
-    return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
-  },
-  requestPermission: () => notifee.requestPermission(),
+  hasPermission: async () => isAuthorized(await notifee.getNotificationSettings()),
+  requestPermission: async () => isAuthorized(await notifee.requestPermission()),
   displayNotification: async ({ id, title, body, target_path }) => {
     const channelId = await notifee.createChannel({
       id: 'default',
@@ -55,8 +62,8 @@ export const localNotifications: LocalNotifications = {
     });
     await notifee.displayNotification({
       id,
-      title,
-      body,
+      title: escapeMarkup(title),
+      body: escapeMarkup(body),
       data: { target_path },
       android: { channelId, pressAction: { id: 'default' } },
     });

@@ -21,6 +21,8 @@ const PATH_CONFIG: LinkingOptions<StackParamList>['config'] = {
     },
     InviteAccept: 'invite/:token',
     Listing: 'listing/:positionId',
+    MatchPrefs: 'settings/matching',
+    NotificationPrefs: 'settings/notifications',
     Notifications: 'notifications',
     Profile: 'profile/:userId',
     Settings: 'settings',

@@ -1,0 +1,35 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+const { localNotifications } = jest.requireActual('@/lib/device/local-notifications');
+const [handleBackgroundEvent] = jest.mocked(notifee.onBackgroundEvent).mock.lastCall;
+
+test('denied authorization is reported as no permission', async () => {
+  jest
+    .mocked(notifee.getNotificationSettings)
+    .mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+
+  expect(await localNotifications.hasPermission()).toBe(false);
+});
+
+test('markup in a title is displayed as text', async () => {
+  await localNotifications.displayNotification({
+    id: '1',
+    title: '<b>Salt & Sun',
+    body: '',
+    target_path: '/',
+  });
+
+  const expectedTitle = Platform.select({ android: '&lt;b>Salt &amp; Sun', ios: '<b>Salt & Sun' });
+  expect(jest.mocked(notifee.displayNotification).mock.lastCall[0].title).toBe(expectedTitle);
+});
+
+test('press that precedes the subscription is delivered', async () => {
+  const notification = { id: '1', data: { target_path: '/profile' } };
+  await handleBackgroundEvent({ type: EventType.PRESS, detail: { notification } });
+  const onPress = jest.fn();
+
+  localNotifications.subscribeToPresses(onPress);
+
+  expect(onPress).toHaveBeenCalledWith({ id: '1', target_path: '/profile' });
+});

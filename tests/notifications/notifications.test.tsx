@@ -1,0 +1,124 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+
+import type { NotificationItem } from '@/lib/api/generated/api.schemas';
+import { buildShoot } from '@/tests/support/fixtures/shoots';
+import { pressButton, pressControl } from '@/tests/support/interactions';
+import { buildPage, mockRefusal, mockRoute } from '@/tests/support/mock-server';
+import { emitSocketMessage, renderApp } from '@/tests/support/render-app';
+
+const NOTIFICATION: NotificationItem = {
+  id: 'notification-1',
+  type: 'shoot',
+  title: 'Luc joined the crew',
+  body: 'The Last Keeper',
+  target_id: 'shoot-1',
+  target_path: '/shoot/shoot-1?tab=overview',
+  is_read: false,
+  created_at: '2027-01-01T10:00:00Z',
+};
+
+beforeEach(() => {
+  mockRoute('get', '/notifications', buildPage([NOTIFICATION]));
+  mockRoute('get', '/users/me/unread-count', { unread_count: 1 });
+  mockRoute('get', '/users/me/notification-prefs', { disabled_types: [], is_mail_enabled: true });
+});
+
+test('notification.new event updates the unread count', async () => {
+  const services = await renderApp('/my-shoots');
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+  mockRoute('get', '/users/me/unread-count', { unread_count: 2 });
+
+  emitSocketMessage(services, { type: 'notification.new' });
+
+  expect(await screen.findByRole('button', { name: 'Notifications, 2 unread' })).toBeOnTheScreen();
+});
+
+test('pressing a row opens its target', async () => {
+  mockRoute('get', '/shoots/shoot-1', buildShoot());
+  await renderApp('/notifications');
+
+  await pressButton(/Luc joined the crew/);
+
+  expect(await screen.findByText('About the shoot')).toBeOnTheScreen();
+});
+
+test('pressing a row whose target is gone says so', async () => {
+  mockRefusal('get', '/shoots/shoot-1', 404, { message: 'This shoot is gone.' });
+  await renderApp('/notifications');
+
+  await pressButton(/Luc joined the crew/);
+
+  expect(await screen.findByText('This shoot is gone.')).toBeOnTheScreen();
+});
+
+test('Mark all read disappears once nothing is unread', async () => {
+  mockRoute('post', '/notifications/read');
+  await renderApp('/notifications');
+  await screen.findByText('Mark all read');
+  mockRoute('get', '/users/me/unread-count', { unread_count: 0 });
+
+  await pressButton('Mark all read');
+
+  await waitFor(() => expect(screen.queryByText('Mark all read')).not.toBeOnTheScreen());
+});
+
+test('push.received event displays a device notification', async () => {
+  mockRoute('get', '/notifications/notification-1', NOTIFICATION);
+  const services = await renderApp('/notifications');
+  await screen.findByText(NOTIFICATION.title);
+
+  emitSocketMessage(services, { type: 'push.received', notification_id: NOTIFICATION.id });
+
+  await waitFor(() =>
+    expect(services.localNotifications.displayNotification).toHaveBeenCalledWith(NOTIFICATION),
+  );
+});
+
+test('pressing a device notification opens its target', async () => {
+  mockRoute('get', '/shoots/shoot-1', buildShoot());
+  const services = await renderApp('/notifications');
+  await screen.findByText(NOTIFICATION.title);
+
+  act(() => services.localNotifications.subscribeToPresses.mock.lastCall[0](NOTIFICATION));
+
+  expect(await screen.findByText('About the shoot')).toBeOnTheScreen();
+});
+
+test('permission is requested on joining a shoot, not at launch', async () => {
+  const services = await renderApp('/notifications');
+  await screen.findByText(NOTIFICATION.title);
+  expect(services.localNotifications.requestPermission).not.toHaveBeenCalled();
+
+  emitSocketMessage(services, { type: 'membership.started', shoot_id: 'shoot-1' });
+
+  await waitFor(() => expect(services.localNotifications.requestPermission).toHaveBeenCalled());
+});
+
+test('failed toggle moves the switch back', async () => {
+  mockRefusal('put', '/users/me/notification-prefs', 503, { message: 'Server down.' });
+  await renderApp('/settings/notifications');
+
+  await fireEventAsync(
+    await screen.findByRole('switch', { name: 'Match alerts' }),
+    'valueChange',
+    false,
+  );
+
+  await screen.findByText('Server down.');
+  await waitFor(() => expect(screen.getByRole('switch', { name: 'Match alerts' })).toBeChecked());
+});
+
+test('match preferences are saved with the added region', async () => {
+  const prefs = { trades: ['gaffer'], regions: ['FR-BRE'], genres: [] };
+  mockRoute('get', '/users/me/match-prefs', prefs);
+  const onSave = mockRoute('put', '/users/me/match-prefs', prefs);
+  await renderApp('/settings/matching');
+
+  await pressButton(/^Regions,/);
+  await pressControl('checkbox', 'Occitania');
+  await pressButton('Done');
+  await pressButton('Save');
+
+  await screen.findByText('Match preferences saved');
+  expect(onSave.mock.lastCall[0].body.regions).toEqual(['FR-BRE', 'FR-OCC']);
+});
