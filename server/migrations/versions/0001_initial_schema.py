@@ -319,6 +319,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_cv_entries_shoot_id"), "cv_entries", ["shoot_id"], unique=False)
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("invitee_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("use_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_invites_created_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["invitee_id"], ["users.id"], name=op.f("fk_invites_invitee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_invites_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("token", name=op.f("uq_invites_token")),
+    )
+    op.create_index(op.f("ix_invites_created_by"), "invites", ["created_by"], unique=False)
+    op.create_index(op.f("ix_invites_invitee_id"), "invites", ["invitee_id"], unique=False)
+    op.create_index(
+        "uq_invites_active",
+        "invites",
+        ["shoot_id", "invitee_id"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("NOT is_revoked"),
+    )
+    op.create_table(
         "match_alerts",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("shoot_id", sa.Uuid(), nullable=False),
@@ -329,6 +362,25 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_match_alerts_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "shoot_id", name=op.f("pk_match_alerts")),
+    )
+    op.create_table(
+        "member_removals",
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"],
+            ["shoots.id"],
+            name=op.f("fk_member_removals_shoot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_member_removals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("shoot_id", "user_id", name=op.f("pk_member_removals")),
+    )
+    op.create_index(
+        op.f("ix_member_removals_user_id"), "member_removals", ["user_id"], unique=False
     )
     op.create_table(
         "memberships",
@@ -560,7 +612,18 @@ def downgrade() -> None:
     op.drop_table("positions")
     op.drop_index(op.f("ix_memberships_user_id"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(op.f("ix_member_removals_user_id"), table_name="member_removals")
+    op.drop_table("member_removals")
     op.drop_table("match_alerts")
+    op.drop_index(
+        "uq_invites_active",
+        table_name="invites",
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("NOT is_revoked"),
+    )
+    op.drop_index(op.f("ix_invites_invitee_id"), table_name="invites")
+    op.drop_index(op.f("ix_invites_created_by"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_cv_entries_shoot_id"), table_name="cv_entries")
     op.drop_table("cv_entries")
     op.drop_index(op.f("ix_shoots_owner_id"), table_name="shoots")

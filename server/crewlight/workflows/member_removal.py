@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewlight.applications.models import ApplicationStatus
+from crewlight.crew.errors import OwnerMembershipError
+from crewlight.crew.notifications import LEFT_TITLE, REMOVED_TITLE, notify_member, notify_owner
+from crewlight.crew.service import get_membership, record_removal
+from crewlight.shoots.memberships import delete_membership
+from crewlight.shoots.models import Shoot
+from crewlight.shoots.permissions import require_member, require_owner
+from crewlight.users.models import User
+from crewlight.workflows.listing_sync import sync_listings
+
+
+async def end_membership(
+    session: AsyncSession, shoot: Shoot, user_id: UUID, application_status: ApplicationStatus
+) -> None:
+    """End a membership of the locked `shoot`. Accepted applications get `application_status`."""
+    await delete_membership(session, shoot.id, user_id)
+    await sync_listings(session, shoot)
+
+
+async def leave_shoot(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> None:
+    shoot = await require_member(session, shoot_id, user_id, for_update=True)
+    if user_id == shoot.owner_id:
+        raise OwnerMembershipError
+    membership = await get_membership(session, shoot_id, user_id)
+    user = await session.get_one(User, user_id)
+    await notify_owner(session, shoot, user, membership.role, LEFT_TITLE)
+    await end_membership(session, shoot, user_id, ApplicationStatus.WITHDRAWN)
+
+
+async def remove_member(
+    session: AsyncSession, shoot_id: UUID, owner_id: UUID, member_id: UUID
+) -> None:
+    """Remove `member_id`, who is not `owner_id`, and bar them from the existing invites."""
+    shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
+    membership = await get_membership(session, shoot_id, member_id)
+    await notify_member(session, shoot, membership, REMOVED_TITLE)
+    await record_removal(session, shoot_id, member_id)
+    await end_membership(session, shoot, member_id, ApplicationStatus.REJECTED)
