@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,6 +21,9 @@ interface QueryListProps<Item> {
   empty: ReactNode;
   header?: ReactElement;
   footer?: ReactElement;
+  /** False if the screen places the QueryBanner itself. */
+  hasBanner?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A virtualized list with every query state, pull to refresh and paging. Rows are recycled. */
@@ -32,14 +35,17 @@ export function QueryList<Item extends { id: string }>({
   empty,
   header,
   footer,
+  hasBanner = true,
+  ref,
 }: QueryListProps<Item>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(query.refetch);
   return (
     <>
-      <QueryBanner query={query} className="mx-4 mt-2" />
+      {hasBanner && <QueryBanner query={query} className="mx-4 mt-2" />}
       <FlashList
+        ref={ref}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => renderItem(item, index, items)}

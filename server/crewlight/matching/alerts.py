@@ -23,7 +23,7 @@ TITLES = {
 BODY = LocalizedText(en="{shoot} · {city} · {rate}", fr="{shoot} · {city} · {rate}")
 
 
-def _describe_day_rate(position: Position) -> LocalizedText:
+def describe_day_rate(position: Position) -> LocalizedText:
     day_rate = position.day_rate
     if day_rate is None:
         return LocalizedText(en="Rate on request", fr="Tarif sur demande")
@@ -55,7 +55,7 @@ async def send_match_alerts(session: AsyncSession, shoot: Shoot, position: Posit
         type=NotificationType.MATCH,
         title=TITLES[position.kind].format(trade=TRADES[position.trade].label),
         body=BODY.format(
-            shoot=shoot.title, city=shoot.location_city, rate=_describe_day_rate(position)
+            shoot=shoot.title, city=shoot.location_city, rate=describe_day_rate(position)
         ),
         target_id=position.id,
         target_path=build_listing_path(position.id),
