@@ -10,7 +10,7 @@ from crewlight.shoots.memberships import select_member_ids
 from crewlight.shoots.models import ShootStatus
 from crewlight.shoots.permissions import require_owner
 from crewlight.shoots.service import set_shoot_status
-from crewlight.workflows.listing_sync import sync_listings
+from crewlight.workflows.hiring import end_hiring
 
 ARCHIVED_TITLE = LocalizedText(en="{shoot} was archived", fr="{shoot} a été archivé")
 ARCHIVED_BODY = LocalizedText(
@@ -22,7 +22,7 @@ ARCHIVED_BODY = LocalizedText(
 async def archive_shoot(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> None:
     shoot = await require_owner(session, shoot_id, user_id, for_update=True)
     await set_shoot_status(session, shoot, ShootStatus.ARCHIVED)
-    await sync_listings(session, shoot)
+    await end_hiring(session, shoot)
     content = NotificationContent(
         type=NotificationType.SHOOT,
         title=ARCHIVED_TITLE.format(shoot=shoot.title),

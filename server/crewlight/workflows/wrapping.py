@@ -12,7 +12,7 @@ from crewlight.shoots.memberships import select_member_ids
 from crewlight.shoots.models import Shoot, ShootStatus
 from crewlight.shoots.permissions import lock_shoot, require_owner
 from crewlight.shoots.service import set_shoot_status
-from crewlight.workflows.listing_sync import sync_listings
+from crewlight.workflows.hiring import end_hiring
 
 WRAPPED_TITLE = LocalizedText(en="That's a wrap on {shoot}", fr="Clap de fin pour {shoot}")
 WRAPPED_BODY = LocalizedText(en="A new credit is on your CV.", fr="Un crédit s’ajoute à votre CV.")
@@ -20,7 +20,7 @@ WRAPPED_BODY = LocalizedText(en="A new credit is on your CV.", fr="Un crédit s�
 
 async def _wrap_shoot(session: AsyncSession, shoot: Shoot) -> None:
     await set_shoot_status(session, shoot, ShootStatus.WRAPPED)
-    await sync_listings(session, shoot)
+    await end_hiring(session, shoot)
     await create_cv_entries(session, shoot.id)
     content = NotificationContent(
         type=NotificationType.SHOOT,

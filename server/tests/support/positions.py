@@ -1,0 +1,33 @@
+def build_position_body(shoot, **overrides):
+    return {"shoot_id": shoot["id"], "trade": "gaffer", "title": "Gaffer", **overrides}
+
+
+async def create_position(owner, shoot, **overrides):
+    response = await owner.post("/positions", json=build_position_body(shoot, **overrides))
+    return response.raise_for_status().json()
+
+
+async def list_positions(user, shoot):
+    response = await user.get(f"/shoots/{shoot['id']}/positions")
+    return response.raise_for_status().json()["items"]
+
+
+async def create_application(user, position, **overrides):
+    response = await user.post("/applications", json={"position_id": position["id"], **overrides})
+    return response.raise_for_status().json()
+
+
+async def hire_user(owner, user, position):
+    """Apply as `user`, accept as `owner` and return the accepted application."""
+    application = await create_application(user, position)
+    response = await owner.post(f"/applications/{application['id']}/accept")
+    return response.raise_for_status().json()
+
+
+async def list_my_applications(user):
+    return (await user.get("/applications")).raise_for_status().json()["items"]
+
+
+async def list_received_applications(owner, position):
+    response = await owner.get(f"/positions/{position['id']}/applications")
+    return response.raise_for_status().json()["items"]
