@@ -4,6 +4,7 @@ from fastapi.responses import StreamingResponse
 
 from crewlight.files.inspection import JPEG_MIME
 from crewlight.files.models import StoredFile
+from crewlight.files.names import normalize_file_name
 from crewlight.files.store import FileStore, FileVariant
 
 # The `responses` argument of a route that returns a file.
@@ -16,7 +17,8 @@ def build_download_headers(file_name: str | None = None) -> dict[str, str]:
     """Return the headers of a private download, which no HTTP cache may keep."""
     headers = {"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"}
     if file_name:
-        headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
+        encoded_name = quote(normalize_file_name(file_name), safe="")
+        headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{encoded_name}"
     return headers
 
 
