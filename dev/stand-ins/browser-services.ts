@@ -1,19 +1,27 @@
 import { deriveApiBaseUrl } from '@/dev/api-base-url';
 import { BrowserDateTimePicker } from '@/dev/stand-ins/browser-date-time-picker';
 import { pickBrowserFiles } from '@/dev/stand-ins/browser-file-picker';
+import { browserFileExport, browserFileStorage } from '@/dev/stand-ins/browser-files';
 import { toastNotifications } from '@/dev/stand-ins/toast-notifications';
+import { DOCUMENT_MIMES } from '@/lib/device/local-file';
 import type { Services } from '@/lib/device/services';
 import { showToast } from '@/lib/feedback/toast-store';
 
 const TOKEN_KEY = 'tokens';
 
+const pickImages = (maxCount: number) => pickBrowserFiles('image/*', maxCount > 1);
+
 export const browserServices: Services = {
   apiBaseUrl: deriveApiBaseUrl(location.host),
   createSocket: (url, protocols) => new WebSocket(url, protocols),
   dateTimePicker: { InlinePicker: BrowserDateTimePicker },
+  documentPicker: { pickDocuments: () => pickBrowserFiles(DOCUMENT_MIMES.join(), true) },
+  fileExport: browserFileExport,
+  fileStorage: browserFileStorage,
   imagePicker: {
     requestAccess: () => Promise.resolve(true),
-    pickImages: (maxCount) => pickBrowserFiles('image/*', maxCount > 1),
+    pickImages,
+    pickOriginalImages: pickImages,
   },
   localNotifications: toastNotifications,
   networkStatus: {
@@ -26,6 +34,7 @@ export const browserServices: Services = {
       return () => controller.abort();
     },
   },
+  PdfView: null,
   sharing: {
     shareText: (message) => {
       showToast({ message, icon: 'share-outline' });

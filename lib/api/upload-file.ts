@@ -1,17 +1,24 @@
-import { ApiError, createClientError } from '@/lib/api/api-error';
+import { ApiError } from '@/lib/api/api-error';
 import type { CreateFileBodyPurpose, UploadedFile } from '@/lib/api/generated/api.schemas';
 import { createFile } from '@/lib/api/generated/files';
 import { limits } from '@/lib/api/generated/limits';
+import { runWithStallTimeout } from '@/lib/api/stall-timeout';
 import type { LocalFile } from '@/lib/device/local-file';
 import { i18n } from '@/lib/i18n/i18n';
 
-// The request timeout covers a whole call, which a large file exceeds. Uploads time out on a stall.
+// It also covers the server's processing after the last byte.
 const STALL_TIMEOUT_MS = 30_000;
-const MAX_FILE_BYTES = limits.FileUpload.file.max;
+export const MAX_FILE_MEGABYTES = limits.FileUpload.file.max / 1024 ** 2;
 
 interface UploadOptions {
   signal?: AbortSignal;
   onProgress?: (sentBytes: number) => void;
+}
+
+export function findSizeError({ sizeBytes }: LocalFile): ApiError | null {
+  if (sizeBytes === null || sizeBytes <= limits.FileUpload.file.max) return null;
+  const message = i18n.t('common.errors.fileTooLarge', { megabytes: MAX_FILE_MEGABYTES });
+  return new ApiError({ code: 'file_too_large', message, fields: {} }, 413);
 }
 
 export async function uploadFile(
@@ -19,31 +26,22 @@ export async function uploadFile(
   purpose: CreateFileBodyPurpose,
   { signal, onProgress }: UploadOptions = {},
 ): Promise<UploadedFile> {
-  if (file.sizeBytes !== null && file.sizeBytes > MAX_FILE_BYTES) {
-    const message = i18n.t('common.errors.fileTooLarge', { megabytes: MAX_FILE_BYTES / 1024 ** 2 });
-    throw new ApiError({ code: 'file_too_large', message, fields: {} }, 413);
-  }
+  const sizeError = findSizeError(file);
+  if (sizeError) throw sizeError;
 
-  const controller = new AbortController();
-  const abortUpload = () => controller.abort();
-  signal?.addEventListener('abort', abortUpload);
-  let stallTimer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
-  try {
-    return await createFile(
-      { file: file.formPart, purpose },
-      {
-        timeout: 0,
-        signal: controller.signal,
-        onUploadProgress: ({ loaded }) => {
-          clearTimeout(stallTimer);
-          stallTimer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
-          onProgress?.(loaded);
+  return runWithStallTimeout(
+    { timeoutMs: STALL_TIMEOUT_MS, signal },
+    (transferSignal, reportProgress) =>
+      createFile(
+        { file: file.formPart, purpose },
+        {
+          timeout: 0,
+          signal: transferSignal,
+          onUploadProgress: ({ loaded }) => {
+            reportProgress();
+            onProgress?.(loaded);
+          },
         },
-      },
-    );
-  } catch (error) {
-    throw controller.signal.aborted && !signal?.aborted ? createClientError('timeout') : error;
-  } finally {
-    clearTimeout(stallTimer);
-  }
+      ),
+  );
 }

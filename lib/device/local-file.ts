@@ -1,3 +1,12 @@
+// Android reports a HEIC file as either of the last two.
+export const DOCUMENT_MIMES = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'image/heic',
+  'image/heif',
+];
+
 /** A file on the phone, ready for upload. */
 export interface LocalFile {
   uri: string;

@@ -319,6 +319,60 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_cv_entries_shoot_id"), "cv_entries", ["shoot_id"], unique=False)
     op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "call_sheet",
+                "schedule",
+                "photo",
+                "pdf",
+                "other",
+                name="documentcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("shoot_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "shoot_date IS NULL OR category = 'call_sheet'",
+            name=op.f("ck_documents_dated_call_sheet"),
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_documents_file_id")),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"], ["shoots.id"], name=op.f("fk_documents_shoot_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_documents_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+        sa.UniqueConstraint("file_id", name=op.f("uq_documents_file_id")),
+    )
+    op.create_index(
+        op.f("ix_documents_shoot_id_created_at_id"),
+        "documents",
+        ["shoot_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_documents_shoot_id_shoot_date_created_at"),
+        "documents",
+        ["shoot_id", "shoot_date", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("shoot_date IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_documents_uploader_id"), "documents", ["uploader_id"], unique=False)
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shoot_id", sa.Uuid(), nullable=False),
@@ -624,6 +678,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_invitee_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_created_by"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_documents_uploader_id"), table_name="documents")
+    op.drop_index(
+        op.f("ix_documents_shoot_id_shoot_date_created_at"),
+        table_name="documents",
+        postgresql_where=sa.text("shoot_date IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_documents_shoot_id_created_at_id"), table_name="documents")
+    op.drop_table("documents")
     op.drop_index(op.f("ix_cv_entries_shoot_id"), table_name="cv_entries")
     op.drop_table("cv_entries")
     op.drop_index(op.f("ix_shoots_owner_id"), table_name="shoots")
