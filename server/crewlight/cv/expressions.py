@@ -19,6 +19,7 @@ def has_worked_with(
 ) -> ColumnElement[bool]:
     return exists().where(
         CvEntry.user_id == user_id,
+        CvEntry.user_id != viewer_id,
         _ViewerEntry.user_id == viewer_id,
         _ViewerEntry.shoot_id == CvEntry.shoot_id,
     )

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewlight.core.errors import NotFoundError
 from crewlight.cv.models import CvEntry
 from crewlight.shoots.models import Membership
 
@@ -17,3 +18,16 @@ async def create_cv_entries(session: AsyncSession, shoot_id: UUID) -> None:
         .from_select(["id", "user_id", "shoot_id", "role"], rows)
         .on_conflict_do_nothing()
     )
+
+
+async def set_cv_entry_visibility(
+    session: AsyncSession, entry_id: UUID, user_id: UUID, *, is_hidden: bool
+) -> None:
+    updated_id = await session.scalar(
+        update(CvEntry)
+        .filter_by(id=entry_id, user_id=user_id)
+        .values(is_hidden=is_hidden)
+        .returning(CvEntry.id)
+    )
+    if updated_id is None:
+        raise NotFoundError

@@ -23,3 +23,9 @@ class InvalidPhoneError(ApiError):
         en="Enter a full phone number, like +33 6 39 98 12 34.",
         fr="Saisissez un numéro complet, par exemple +33 6 39 98 12 34.",
     )
+
+
+class UnsupportedVideoLinkError(ApiError):
+    code = "unsupported_video_link"
+    field = "demo_reel_url"
+    message = LocalizedText(en="Unsupported video link.", fr="Lien vidéo non pris en charge.")

@@ -18,6 +18,7 @@ City = Annotated[str | None, Field(max_length=80), SINGLE_LINE, BLANK_AS_NONE]
 HomeRegion = Annotated[RegionId | None, BLANK_AS_NONE]
 Bio = Annotated[str | None, Field(max_length=500), MULTILINE, BLANK_AS_NONE]
 PhoneInput = Annotated[str | None, Field(max_length=40), SINGLE_LINE, BLANK_AS_NONE]
+VideoLinkInput = Annotated[str | None, Field(max_length=1000), SINGLE_LINE, BLANK_AS_NONE]
 
 
 class ProfileSetup(Schema):
@@ -37,6 +38,7 @@ class ProfileUpdate(Schema):
     bio: Bio = None
     phone: PhoneInput = None
     photo_file_id: UUID | None = None
+    demo_reel_url: VideoLinkInput = None
 
 
 class UserSummary(Schema):

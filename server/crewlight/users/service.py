@@ -2,14 +2,17 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewlight.catalog.service import TRADES
+from crewlight.catalog.service import REGIONS, TRADES
 from crewlight.core.schemas import apply_changes
-from crewlight.core.search import build_search_vector
-from crewlight.files.models import FilePurpose
-from crewlight.files.service import require_own_file
+from crewlight.core.search import build_search_vector, normalize_search_text
+from crewlight.files.models import FilePurpose, StoredFile
+from crewlight.files.references import is_unreferenced
+from crewlight.files.service import delete_files, require_own_file
+from crewlight.users.errors import UserNotFoundError
 from crewlight.users.models import User
 from crewlight.users.phones import normalize_phone
 from crewlight.users.schemas import ProfileSetup, ProfileUpdate
+from crewlight.users.video_links import parse_video_link
 
 
 def _apply_profile(user: User, changes: ProfileSetup | ProfileUpdate) -> None:
@@ -17,7 +20,11 @@ def _apply_profile(user: User, changes: ProfileSetup | ProfileUpdate) -> None:
     if changes.phone:
         user.phone = normalize_phone(changes.phone, user.region)
     trade_texts = [TRADES[trade].search_text for trade in user.trades]
-    user.search_vector = build_search_vector(user.display_name, user.city, *trade_texts)
+    region_text = REGIONS[user.region].search_text if user.region else None
+    user.search_vector = build_search_vector(
+        user.display_name, user.city, region_text, *trade_texts
+    )
+    user.sort_name = normalize_search_text(user.display_name)
 
 
 async def save_user(session: AsyncSession, account_id: UUID, setup: ProfileSetup) -> User:
@@ -28,8 +35,27 @@ async def save_user(session: AsyncSession, account_id: UUID, setup: ProfileSetup
     return user
 
 
+async def lock_user(session: AsyncSession, user_id: UUID) -> User:
+    """Lock the user's row until commit, which serializes the writes to one profile."""
+    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None:
+        raise UserNotFoundError
+    return user
+
+
+async def delete_unused_image(session: AsyncSession, file_id: UUID) -> None:
+    """Delete a detached image at once, unless another row still references it."""
+    await session.flush()
+    await delete_files(session, (StoredFile.id == file_id) & is_unreferenced())
+
+
 async def update_user(session: AsyncSession, user_id: UUID, changes: ProfileUpdate) -> None:
-    user = await session.get_one(User, user_id)
+    user = await lock_user(session, user_id)
+    previous_photo_file_id = user.photo_file_id
     if changes.photo_file_id:
         await require_own_file(session, changes.photo_file_id, user_id, FilePurpose.IMAGE)
     _apply_profile(user, changes)
+    if changes.demo_reel_url:
+        user.demo_reel_url = parse_video_link(changes.demo_reel_url).url
+    if previous_photo_file_id and previous_photo_file_id != user.photo_file_id:
+        await delete_unused_image(session, previous_photo_file_id)

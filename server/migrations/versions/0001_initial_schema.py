@@ -108,6 +108,7 @@ def upgrade() -> None:
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("sort_name", sa.Text(), nullable=False),
         sa.Column("photo_file_id", sa.Uuid(), nullable=True),
         sa.Column("trades", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("city", sa.Text(), nullable=True),
@@ -127,11 +128,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_photo_file_id"), "users", ["photo_file_id"], unique=False)
     op.create_index(
+        op.f("ix_users_region_sort_name_id"), "users", ["region", "sort_name", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_users_search_vector"),
         "users",
         ["search_vector"],
         unique=False,
         postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_users_sort_name_id"), "users", ["sort_name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_trades"), "users", ["trades"], unique=False, postgresql_using="gin"
     )
     op.create_table(
         "blocks",
@@ -148,6 +156,83 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("follower_id <> followee_id", name=op.f("ck_follows_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_followee_id_created_at_follower_id"),
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followee_id"),
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+    )
+    op.create_table(
+        "gallery_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=True),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_gallery_photos_file_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_gallery_photos_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gallery_photos")),
+    )
+    op.create_index(op.f("ix_gallery_photos_file_id"), "gallery_photos", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_gallery_photos_user_id_sort_index"),
+        "gallery_photos",
+        ["user_id", "sort_index"],
+        unique=False,
+    )
+    op.create_table(
+        "manual_projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=False),
+        sa.Column(
+            "genre",
+            sa.Enum(
+                "fiction",
+                "documentary",
+                "advertising",
+                "music_video",
+                "short_film",
+                "feature_film",
+                "other",
+                name="genre",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_manual_projects_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_manual_projects")),
+    )
+    op.create_index(
+        op.f("ix_manual_projects_user_id"), "manual_projects", ["user_id"], unique=False
+    )
     op.create_table(
         "match_prefs",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -713,9 +798,20 @@ def downgrade() -> None:
         op.f("ix_match_prefs_trades_regions"), table_name="match_prefs", postgresql_using="gin"
     )
     op.drop_table("match_prefs")
+    op.drop_index(op.f("ix_manual_projects_user_id"), table_name="manual_projects")
+    op.drop_table("manual_projects")
+    op.drop_index(op.f("ix_gallery_photos_user_id_sort_index"), table_name="gallery_photos")
+    op.drop_index(op.f("ix_gallery_photos_file_id"), table_name="gallery_photos")
+    op.drop_table("gallery_photos")
+    op.drop_index(op.f("ix_follows_follower_id_created_at_followee_id"), table_name="follows")
+    op.drop_index(op.f("ix_follows_followee_id_created_at_follower_id"), table_name="follows")
+    op.drop_table("follows")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_users_trades"), table_name="users", postgresql_using="gin")
+    op.drop_index(op.f("ix_users_sort_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
+    op.drop_index(op.f("ix_users_region_sort_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_photo_file_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")

@@ -1,0 +1,66 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewlight.core.errors import NotFoundError
+from crewlight.core.idempotency import is_retried_create
+from crewlight.core.schemas import apply_changes
+from crewlight.profiles.errors import ProjectLimitError
+from crewlight.profiles.models import ManualProject
+from crewlight.profiles.schemas import (
+    MAX_PROJECTS_PER_USER,
+    ManualProjectCreate,
+    ManualProjectUpdate,
+)
+from crewlight.users.service import lock_user
+
+
+def count_projects(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[int]:
+    return select(func.count()).where(ManualProject.user_id == user_id).scalar_subquery()
+
+
+async def list_projects(session: AsyncSession, user_id: UUID) -> list[ManualProject]:
+    statement = (
+        select(ManualProject)
+        .filter_by(user_id=user_id)
+        .order_by(ManualProject.year.desc(), ManualProject.title, ManualProject.id)
+    )
+    return list(await session.scalars(statement))
+
+
+async def _lock_own_project(
+    session: AsyncSession, project_id: UUID, user_id: UUID
+) -> ManualProject:
+    project = await session.scalar(
+        select(ManualProject).filter_by(id=project_id, user_id=user_id).with_for_update()
+    )
+    if project is None:
+        raise NotFoundError
+    return project
+
+
+async def create_project(
+    session: AsyncSession, user_id: UUID, values: ManualProjectCreate
+) -> ManualProject:
+    ownership = ManualProject.user_id == user_id
+    if await is_retried_create(session, ManualProject.id, values.id, ownership=ownership):
+        return await session.get_one(ManualProject, values.id)
+    await lock_user(session, user_id)
+    if await session.scalar(select(count_projects(user_id) >= MAX_PROJECTS_PER_USER)):
+        raise ProjectLimitError(max_count=MAX_PROJECTS_PER_USER)
+    project = ManualProject(user_id=user_id, **values.model_dump())
+    session.add(project)
+    return project
+
+
+async def update_project(
+    session: AsyncSession, project_id: UUID, user_id: UUID, changes: ManualProjectUpdate
+) -> ManualProject:
+    project = await _lock_own_project(session, project_id, user_id)
+    apply_changes(project, changes)
+    return project
+
+
+async def delete_project(session: AsyncSession, project_id: UUID, user_id: UUID) -> None:
+    await session.delete(await _lock_own_project(session, project_id, user_id))
