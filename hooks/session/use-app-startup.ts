@@ -5,7 +5,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { setApiBaseUrl } from '@/lib/api/client';
@@ -13,6 +13,7 @@ import type { Services } from '@/lib/device/services';
 import { restorePendingLink, subscribeToLinks } from '@/lib/navigation/pending-link-store';
 import { persistSessionChanges, restoreSession } from '@/lib/session/session-persistence';
 import { useSessionStore } from '@/lib/session/session-store';
+import { applyLanguagePreference, restoreLanguagePreference } from '@/lib/settings/language-store';
 
 const FONTS = {
   ...Ionicons.font,
@@ -23,9 +24,11 @@ const FONTS = {
 };
 
 function subscribeToAppState(): () => void {
-  const subscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state !== 'background'),
-  );
+  const subscription = AppState.addEventListener('change', (state) => {
+    // Android does not restart the app when the phone's language changes.
+    if (state === 'active') void applyLanguagePreference();
+    focusManager.setFocused(state !== 'background');
+  });
   return () => subscription.remove();
 }
 
@@ -33,6 +36,7 @@ function subscribeToAppState(): () => void {
 export function useAppStartup({ apiBaseUrl, networkStatus, tokenStorage }: Services): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isRestoring = useSessionStore((session) => session.status === 'restoring');
+  const [isLanguageRestored, setIsLanguageRestored] = useState(false);
 
   useEffect(() => {
     setApiBaseUrl(apiBaseUrl);
@@ -42,10 +46,11 @@ export function useAppStartup({ apiBaseUrl, networkStatus, tokenStorage }: Servi
       subscribeToAppState(),
       subscribeToLinks(),
     ];
+    void restoreLanguagePreference().finally(() => setIsLanguageRestored(true));
     void restorePendingLink();
     void restoreSession(tokenStorage);
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [apiBaseUrl, networkStatus, tokenStorage]);
 
-  return (areFontsLoaded || fontError !== null) && !isRestoring;
+  return (areFontsLoaded || fontError !== null) && isLanguageRestored && !isRestoring;
 }

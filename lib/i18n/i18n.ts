@@ -33,6 +33,10 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+export function getAppLanguage(): Language {
+  return i18n.language === 'fr' ? 'fr' : 'en';
+}
+
 export function getDateLocale(): Locale {
-  return i18n.language === 'fr' ? frFR : enGB;
+  return getAppLanguage() === 'fr' ? frFR : enGB;
 }
