@@ -60,3 +60,47 @@ class TooManyAttemptsError(ApiError):
         en="Too many attempts. Try again in {minutes} min.",
         fr="Trop de tentatives. Réessayez dans {minutes} min.",
     )
+
+
+class WrongPasswordError(ApiError):
+    """Not a 401, which the app answers with a token refresh and a second attempt."""
+
+    code = "wrong_password"
+    field = "current_password"
+    commits_transaction = True
+    message = LocalizedText(
+        en="That isn't your current password.", fr="Ce n’est pas votre mot de passe actuel."
+    )
+
+
+class UnchangedEmailError(ApiError):
+    code = "unchanged_email"
+    field = "email"
+    message = LocalizedText(en="This is already your email.", fr="C’est déjà votre e-mail.")
+
+
+class MalformedCodeError(ApiError):
+    code = "malformed_code"
+    message = LocalizedText(
+        en="Enter the {digit_count} digits from the email.",
+        fr="Saisissez les {digit_count} chiffres reçus par e-mail.",
+    )
+
+
+class InvalidCodeError(ApiError):
+    """One error for every cause, so that it does not reveal whether an account exists."""
+
+    code = "invalid_code"
+    field = "code"
+    commits_transaction = True
+    message = LocalizedText(
+        en="That code is wrong or no longer works. Check the latest email, or send a new code.",
+        fr="Ce code est incorrect ou n’est plus valable. "
+        "Vérifiez le dernier e-mail ou demandez un nouveau code.",
+    )
+
+
+class AccountNotFoundError(ApiError):
+    status_code = 404
+    code = "account_not_found"
+    message = LocalizedText(en="This account no longer exists.", fr="Ce compte n’existe plus.")

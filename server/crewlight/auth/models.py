@@ -1,7 +1,8 @@
 from datetime import datetime
+from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewlight.core.i18n import Language
@@ -12,6 +13,7 @@ class Account(Base):
     """Credentials. Profile setup adds the User row, which has the same id."""
 
     __tablename__ = "accounts"
+    __table_args__ = (Index("ix_accounts_suspended", "id", postgresql_where=text("is_suspended")),)
 
     id: Mapped[PrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
@@ -42,3 +44,22 @@ class AttemptCounter(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime] = mapped_column(index=True)
+
+
+class CodePurpose(StrEnum):
+    EMAIL_VERIFICATION = "email_verification"
+    PASSWORD_RESET = "password_reset"
+
+
+class MailedCode(Base):
+    """The latest code of one purpose that was mailed to an account. Using it deletes the row."""
+
+    __tablename__ = "mailed_codes"
+
+    account_id: Mapped[UUID] = mapped_column(
+        ForeignKey("accounts.id", ondelete="CASCADE"), primary_key=True
+    )
+    purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
+    code_hash: Mapped[str]
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

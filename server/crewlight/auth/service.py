@@ -1,10 +1,12 @@
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.errors import AccountSuspendedError, EmailTakenError, InvalidCredentialsError
+from crewlight.auth.locking import find_and_lock_account
 from crewlight.auth.models import Account, AuthSession
 from crewlight.auth.passwords import hash_password, verify_password
 from crewlight.auth.schemas import Credentials, Registration, TokenPair
@@ -32,8 +34,8 @@ async def register_account(
 
 
 async def log_in(session: AsyncSession, credentials: Credentials) -> TokenPair:
+    account = await find_and_lock_account(session, credentials.email)
     await record_attempt(session, LOGIN_RATE_LIMIT, credentials.email)
-    account = await session.scalar(select(Account).where(Account.email == credentials.email))
     if account is None or not await verify_password(credentials.password, account.password_hash):
         raise InvalidCredentialsError
     if account.is_suspended:
@@ -45,3 +47,7 @@ async def log_in(session: AsyncSession, credentials: Credentials) -> TokenPair:
 async def log_out(session: AsyncSession, refresh_token: str) -> None:
     claims = decode_token(TokenType.REFRESH, refresh_token)
     await end_auth_sessions(session, AuthSession.id == claims.auth_session_id)
+
+
+async def set_account_language(session: AsyncSession, account_id: UUID, language: Language) -> None:
+    await session.execute(update(Account).filter_by(id=account_id).values(language=language))

@@ -58,3 +58,13 @@ class Report(Base):
     reason: Mapped[ReportReason]
     details: Mapped[str]
     created_at: Mapped[CreationTime]
+
+
+class ShootTakedown(Base):
+    """A shoot that an operator hid. It stays hidden when its owner's suspension is lifted."""
+
+    __tablename__ = "shoot_takedowns"
+
+    shoot_id: Mapped[UUID] = mapped_column(
+        ForeignKey("shoots.id", ondelete="CASCADE"), primary_key=True
+    )

@@ -25,6 +25,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
         sa.UniqueConstraint("email", name=op.f("uq_accounts_email")),
     )
+    op.create_index(
+        "ix_accounts_suspended",
+        "accounts",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_suspended"),
+    )
     op.create_table(
         "attempt_counters",
         sa.Column("key", sa.Text(), nullable=False),
@@ -78,6 +85,31 @@ def upgrade() -> None:
         "files",
         ["uploader_id", "created_at"],
         unique=False,
+    )
+    op.create_table(
+        "mailed_codes",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "email_verification",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_mailed_codes_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", "purpose", name=op.f("pk_mailed_codes")),
     )
     op.create_table(
         "outbox_messages",
@@ -663,6 +695,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "shoot_takedowns",
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shoot_id"],
+            ["shoots.id"],
+            name=op.f("fk_shoot_takedowns_shoot_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("shoot_id", name=op.f("pk_shoot_takedowns")),
+    )
+    op.create_table(
         "applications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("position_id", sa.Uuid(), nullable=False),
@@ -741,6 +784,7 @@ def downgrade() -> None:
     op.drop_table("schedule_entry_members")
     op.drop_index(op.f("ix_applications_applicant_id_created_at_id"), table_name="applications")
     op.drop_table("applications")
+    op.drop_table("shoot_takedowns")
     op.drop_index(op.f("ix_schedule_entries_shoot_id_date"), table_name="schedule_entries")
     op.drop_table("schedule_entries")
     op.drop_index(op.f("ix_reports_shoot_id"), table_name="reports")
@@ -817,6 +861,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_account_id"), table_name="outbox_messages")
     op.drop_table("outbox_messages")
+    op.drop_table("mailed_codes")
     op.drop_index(op.f("ix_files_uploader_id_created_at"), table_name="files")
     op.drop_table("files")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
@@ -824,4 +869,7 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_attempt_counters_expires_at"), table_name="attempt_counters")
     op.drop_table("attempt_counters")
+    op.drop_index(
+        "ix_accounts_suspended", table_name="accounts", postgresql_where=sa.text("is_suspended")
+    )
     op.drop_table("accounts")
