@@ -6,8 +6,13 @@ from dataclasses import dataclass
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from crewlight.core.i18n import LocalizedText
 from crewlight.schedule.schemas import ScheduleEntryDetail, format_time
 from crewlight.shoots.models import Shoot
+
+SHOOT_DAY_LABEL = LocalizedText(
+    en="Day {day_number} of {day_count}", fr="Jour {day_number} sur {day_count}"
+)
 
 
 @dataclass(frozen=True)
@@ -25,6 +30,10 @@ class ShootDay:
 
     day_number: int
     day_count: int
+
+
+def localize_shoot_day(shoot_day: ShootDay) -> LocalizedText:
+    return SHOOT_DAY_LABEL.format(day_number=shoot_day.day_number, day_count=shoot_day.day_count)
 
 
 def format_call_time(call_time: datetime.time, is_next_day: bool) -> str:

@@ -65,3 +65,12 @@ class SameDateError(ApiError):
     message = LocalizedText(
         en="Choose another day to copy to.", fr="Choisissez un autre jour pour la copie."
     )
+
+
+class NoOwnCallError(ApiError):
+    status_code = 409
+    code = "no_own_call"
+    message = LocalizedText(
+        en="You have no call on this shoot yet.",
+        fr="Vous n’avez pas encore de convocation sur ce tournage.",
+    )

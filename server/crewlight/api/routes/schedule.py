@@ -1,11 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
-from crewlight.api.dependencies import CurrentUserId, DatabaseSession
+from crewlight.api.dependencies import CurrentUserId, DatabaseSession, RequestLanguage
+from crewlight.api.downloads import BINARY_RESPONSES, build_download_headers
 from crewlight.core.pagination import Page, PageParams
 from crewlight.schedule import queries, service
+from crewlight.schedule.calendar_export import export_calendar
 from crewlight.schedule.schemas import (
     ScheduleDayCopy,
     ScheduleEntryCreate,
@@ -24,6 +26,16 @@ async def list_schedule_entries(
     user_id: CurrentUserId,
 ) -> Page[ScheduleEntryDetail]:
     return await queries.list_entry_page(session, shoot_id, user_id, params)
+
+
+@router.get("/shoots/{shoot_id}/schedule/calendar", responses=BINARY_RESPONSES)
+async def download_calendar(
+    shoot_id: UUID, session: DatabaseSession, user_id: CurrentUserId, language: RequestLanguage
+) -> Response:
+    """Serve the caller's own calls as an iCalendar file."""
+    content = await export_calendar(session, shoot_id, user_id, language)
+    headers = build_download_headers("calls.ics")
+    return Response(content, media_type="text/calendar", headers=headers)
 
 
 @router.post("/shoots/{shoot_id}/schedule/copy-day", status_code=204)

@@ -1,0 +1,23 @@
+from fpdf import FontFace
+
+# The light palette of theme.config.js.
+CONTENT_COLOR = "#141A2E"
+MUTED_COLOR = "#5B6275"
+OUTLINE_COLOR = "#E0DED6"
+SURFACE_COLOR = "#ECEAE4"
+ACCENT_COLOR = "#FFB938"
+ACCENT_CONTENT_COLOR = "#855200"
+ACCENT_SOFT_COLOR = "#FFF0CE"
+
+TIME = FontFace("Archivo", "B", 40, CONTENT_COLOR)
+TITLE = FontFace("Archivo", "B", 24, CONTENT_COLOR)
+HEADING = FontFace("Archivo", "B", 13, CONTENT_COLOR)
+SUBTITLE = FontFace("Inter", "B", 11, CONTENT_COLOR)
+BODY = FontFace("Inter", "", 8.5, CONTENT_COLOR)
+STRONG = FontFace("Inter", "B", 8.5, CONTENT_COLOR)
+MUTED = FontFace("Inter", "", 8.5, MUTED_COLOR)
+CAPTION = FontFace("Inter", "", 7.5, MUTED_COLOR)
+OVERLINE = FontFace("Inter", "B", 8, ACCENT_CONTENT_COLOR)
+TABLE_HEADING = FontFace("Inter", "B", 7, MUTED_COLOR, SURFACE_COLOR)
+HIGHLIGHTED = FontFace("Inter", "", 8.5, CONTENT_COLOR, ACCENT_SOFT_COLOR)
+HIGHLIGHTED_STRONG = FontFace("Inter", "B", 8.5, CONTENT_COLOR, ACCENT_SOFT_COLOR)

@@ -1,0 +1,83 @@
+"""A member's own calls as an iCalendar file."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid5
+
+from icalendar import Calendar, Event
+from more_itertools import map_reduce
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewlight.core.clock import get_current_time
+from crewlight.core.concurrency import run_cpu_bound
+from crewlight.core.i18n import Language, LocalizedText
+from crewlight.schedule.call_resolution import (
+    ScheduledCall,
+    ShootDay,
+    find_member_call,
+    find_shoot_day,
+    get_call_start,
+    localize_shoot_day,
+)
+from crewlight.schedule.errors import NoOwnCallError
+from crewlight.schedule.queries import list_entries
+from crewlight.schedule.schemas import ScheduleEntryDetail, format_time
+from crewlight.shoots.models import Shoot
+from crewlight.shoots.permissions import require_member
+
+# The schedule has no end times.
+EVENT_DURATION = timedelta(hours=1)
+EVENT_SUMMARY = LocalizedText(en="{shoot} · Call {time}", fr="{shoot} · Convocation {time}")
+
+
+def _build_event(
+    shoot: Shoot,
+    user_id: UUID,
+    call: ScheduledCall,
+    shoot_day: ShootDay | None,
+    language: Language,
+    export_time: datetime,
+) -> Event:
+    day_label = localize_shoot_day(shoot_day).translate(language) if shoot_day else None
+    # UTC needs no VTIMEZONE component, in which icalendar starts daylight saving an hour late.
+    start = get_call_start(call, shoot.time_zone).astimezone(UTC)
+    summary = EVENT_SUMMARY.format(shoot=shoot.title, time=format_time(call.call_time))
+    return Event.new(
+        # A member has one call a day, so the UID survives a change of time, place or entry.
+        uid=uuid5(shoot.id, f"{user_id}/{call.date}"),
+        # A calendar replaces an event only with one of a higher sequence.
+        sequence=max(0, int((export_time - shoot.created_at).total_seconds())),
+        stamp=export_time,
+        start=start,
+        end=start + EVENT_DURATION,
+        summary=summary.translate(language),
+        location=call.location,
+        description="\n".join(filter(None, [day_label, call.note])) or None,
+    )
+
+
+def _render_calendar(
+    shoot: Shoot, entries: Sequence[ScheduleEntryDetail], user_id: UUID, language: Language
+) -> bytes:
+    entries_by_date = map_reduce(
+        (entry for entry in entries if entry.is_call), keyfunc=lambda entry: entry.date
+    )
+    member_calls = (find_member_call(day, user_id) for day in entries_by_date.values())
+    calls = [call for call in member_calls if call]
+    if not calls:
+        raise NoOwnCallError
+
+    calendar = Calendar(prodid="-//Crewlight//Calls//EN", version="2.0", method="PUBLISH")
+    export_time = get_current_time()
+    for call in calls:
+        shoot_day = find_shoot_day(shoot, entries_by_date, call.date)
+        calendar.add_component(_build_event(shoot, user_id, call, shoot_day, language, export_time))
+    return bytes(calendar.to_ical())
+
+
+async def export_calendar(
+    session: AsyncSession, shoot_id: UUID, user_id: UUID, language: Language
+) -> bytes:
+    shoot = await require_member(session, shoot_id, user_id)
+    entries = await list_entries(session, shoot_id)
+    return await run_cpu_bound(_render_calendar, shoot, entries, user_id, language)
