@@ -1,4 +1,13 @@
-// TODO: not implemented.
-export function CallRosterScreen() {
-  return null;
+import { Roster, RosterSkeleton } from '@/components/calls/roster';
+import { QueryScreen } from '@/components/ui/query-screen';
+import { useShoot } from '@/hooks/shoots/use-shoots';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function CallRosterScreen({ route }: ScreenProps<'CallRoster'>) {
+  const query = useShoot(route.params.shootId);
+  return (
+    <QueryScreen query={query} skeleton={<RosterSkeleton />}>
+      {(shoot) => <Roster shoot={shoot} date={route.params.date} />}
+    </QueryScreen>
+  );
 }

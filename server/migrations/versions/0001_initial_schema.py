@@ -750,6 +750,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "call_records",
+        sa.Column("membership_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("sent_call_time", sa.Time(), nullable=True),
+        sa.Column("sent_is_next_day", sa.Boolean(), nullable=True),
+        sa.Column("sent_location", sa.Text(), nullable=True),
+        sa.Column("replaced_call_time", sa.Time(), nullable=True),
+        sa.Column("replaced_is_next_day", sa.Boolean(), nullable=True),
+        sa.Column("replaced_location", sa.Text(), nullable=True),
+        sa.Column("confirmed_call_time", sa.Time(), nullable=True),
+        sa.Column("confirmed_is_next_day", sa.Boolean(), nullable=True),
+        sa.Column("confirmed_location", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_call_records_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("membership_id", "date", name=op.f("pk_call_records")),
+        sa.UniqueConstraint("token", name=op.f("uq_call_records_token")),
+    )
+    op.create_table(
         "schedule_entry_members",
         sa.Column("entry_id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -782,6 +807,7 @@ def downgrade() -> None:
         op.f("ix_schedule_entry_members_membership_id"), table_name="schedule_entry_members"
     )
     op.drop_table("schedule_entry_members")
+    op.drop_table("call_records")
     op.drop_index(op.f("ix_applications_applicant_id_created_at_id"), table_name="applications")
     op.drop_table("applications")
     op.drop_table("shoot_takedowns")

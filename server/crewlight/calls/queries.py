@@ -1,0 +1,89 @@
+import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, select, union
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewlight.calls.loading import list_memberships, load_days
+from crewlight.calls.models import CallRecord
+from crewlight.calls.schemas import CallDay, OwnCall
+from crewlight.calls.views import build_call_day, build_own_call
+from crewlight.core.clock import get_current_time
+from crewlight.core.pagination import Page, PageParams, fetch_page
+from crewlight.schedule.models import ScheduleEntry, ScheduleEntryMember
+from crewlight.shoots.models import Membership, Shoot, ShootStatus
+from crewlight.shoots.permissions import EDITOR_ROLES, get_viewer_role, require_member
+
+# A "+1" call far west of UTC can still be current this long after its date.
+MAX_CURRENT_CALL_AGE = datetime.timedelta(days=2)
+
+
+async def list_upcoming_calls(
+    session: AsyncSession, user_id: UUID, params: PageParams
+) -> Page[OwnCall]:
+    """List the user's unexpired calls on every shoot that is not archived, by date."""
+    now = get_current_time()
+    is_named = exists().where(
+        ScheduleEntryMember.entry_id == ScheduleEntry.id,
+        ScheduleEntryMember.membership_id == Membership.id,
+    )
+    statement = (
+        select(Shoot, Membership, ScheduleEntry.date)
+        .join_from(Membership, Shoot)
+        .join(ScheduleEntry, ScheduleEntry.shoot_id == Shoot.id)
+        .where(
+            Membership.user_id == user_id,
+            Shoot.status != ShootStatus.ARCHIVED,
+            ScheduleEntry.is_call,
+            ScheduleEntry.date >= now.date() - MAX_CURRENT_CALL_AGE,
+            ScheduleEntry.is_for_everyone | is_named,
+        )
+        .group_by(Shoot.id, Membership.id, ScheduleEntry.date)
+    )
+    page = await fetch_page(
+        session,
+        statement,
+        params,
+        sort_columns=[ScheduleEntry.date, Shoot.id],
+        build_item=lambda shoot, membership, date: (shoot, membership, date),
+    )
+    days = await load_days(
+        session,
+        day_keys=[(shoot, date) for shoot, _, date in page.items],
+        memberships=list({membership for _, membership, _ in page.items}),
+    )
+    calls = [
+        build_own_call(day, call, call.slot) for day in days for call in day.calls if call.slot
+    ]
+    return Page(
+        items=[call for call in calls if call.expires_at > now], next_cursor=page.next_cursor
+    )
+
+
+async def list_call_days(
+    session: AsyncSession, shoot_id: UUID, user_id: UUID, params: PageParams
+) -> Page[CallDay]:
+    """List the dates that have a call, or had one that was sent or confirmed."""
+    shoot = await require_member(session, shoot_id, user_id)
+    memberships = await list_memberships(session, shoot_id, user_id)
+    can_edit = any(get_viewer_role(shoot, membership) in EDITOR_ROLES for membership in memberships)
+    if can_edit:
+        memberships = await list_memberships(session, shoot_id)
+    dates = union(
+        select(ScheduleEntry.date).where(ScheduleEntry.shoot_id == shoot_id, ScheduleEntry.is_call),
+        select(CallRecord.date).where(
+            CallRecord.membership_id.in_([membership.id for membership in memberships])
+        ),
+    ).subquery()
+    page = await fetch_page(
+        session,
+        select(dates.c.date),
+        params,
+        sort_columns=[dates.c.date],
+        build_item=lambda date: (shoot, date),
+    )
+    days = await load_days(session, page.items, memberships)
+    return Page(
+        items=[build_call_day(day, user_id, can_edit=can_edit) for day in days],
+        next_cursor=page.next_cursor,
+    )

@@ -1,0 +1,87 @@
+"""Send call and Remind. The shoot's lock serializes them, so a repeated request sends nothing."""
+
+import datetime
+from collections.abc import Sequence
+from dataclasses import replace
+from uuid import UUID
+
+from more_itertools import map_reduce
+from sqlalchemy import Update, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewlight.calls.delivery import deliver_messages
+from crewlight.calls.errors import DayEndedError
+from crewlight.calls.loading import get_or_add_record, load_day
+from crewlight.calls.messages import CallMessage
+from crewlight.calls.models import CallRecord
+from crewlight.calls.schemas import CallDelivery
+from crewlight.calls.state import CallState, DayState
+from crewlight.core.clock import get_current_time
+from crewlight.shoots.permissions import require_editor
+
+MIN_REMINDER_INTERVAL = datetime.timedelta(minutes=10)
+
+
+async def _lock_open_day(
+    session: AsyncSession, shoot_id: UUID, date: datetime.date, user_id: UUID
+) -> DayState:
+    shoot = await require_editor(session, shoot_id, user_id, for_update=True)
+    day = await load_day(session, shoot, date)
+    if day.has_ended:
+        raise DayEndedError
+    return day
+
+
+def _build_record_update(date: datetime.date, calls: Sequence[CallState]) -> Update:
+    membership_ids = [call.membership.id for call in calls]
+    return update(CallRecord).where(
+        CallRecord.membership_id.in_(membership_ids), CallRecord.date == date
+    )
+
+
+def _build_change_message(call: CallState) -> CallMessage:
+    return CallMessage(call.slot, call.known_slot if call.known_slot != call.slot else None)
+
+
+async def send_call(
+    session: AsyncSession, shoot_id: UUID, date: datetime.date, user_id: UUID
+) -> CallDelivery:
+    """Notify the members whose live call differs from the one that they were last sent."""
+    day = await _lock_open_day(session, shoot_id, date, user_id)
+    unsent_calls = [
+        replace(call, record=get_or_add_record(session, call, date))
+        for call in day.calls
+        if call.is_unsent
+    ]
+    await session.flush()
+    calls_by_message = map_reduce(unsent_calls, keyfunc=_build_change_message)
+    # Otherwise a later change back to the confirmed slot would count as confirmed.
+    unconfirmed_calls = [call for call in unsent_calls if not call.is_confirmed]
+    await session.execute(_build_record_update(date, unconfirmed_calls).values(confirmed_slot=None))
+    for message, calls in calls_by_message.items():
+        await session.execute(
+            _build_record_update(date, calls).values(
+                sent_slot=message.slot,
+                replaced_slot=message.previous_slot,
+                sent_at=get_current_time(),
+                reminded_at=None,
+            )
+        )
+    return await deliver_messages(session, day, calls_by_message)
+
+
+def _is_recently_reminded(call: CallState) -> bool:
+    reminded_at = call.record.reminded_at if call.record else None
+    return reminded_at is not None and get_current_time() - reminded_at < MIN_REMINDER_INTERVAL
+
+
+async def send_reminder(
+    session: AsyncSession, shoot_id: UUID, date: datetime.date, user_id: UUID
+) -> CallDelivery:
+    day = await _lock_open_day(session, shoot_id, date, user_id)
+    calls = [call for call in day.list_remindable_calls(user_id) if not _is_recently_reminded(call)]
+    calls_by_message = map_reduce(
+        calls, keyfunc=lambda call: CallMessage(call.slot, call.previous_slot, is_reminder=True)
+    )
+    await session.execute(_build_record_update(date, calls).values(reminded_at=get_current_time()))
+    return await deliver_messages(session, day, calls_by_message)

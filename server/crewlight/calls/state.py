@@ -1,0 +1,92 @@
+"""The live schedule compared with what each member was sent and has confirmed."""
+
+import datetime
+from dataclasses import dataclass
+from uuid import UUID
+
+from crewlight.calls.models import CallRecord
+from crewlight.calls.slots import CallSlot, get_slot_start
+from crewlight.core.clock import get_current_time
+from crewlight.schedule.call_resolution import ShootDay
+from crewlight.shoots.errors import MemberRequiredError
+from crewlight.shoots.models import Membership, Shoot
+
+# A call stays current for this long after its start, for a member who is late or lost.
+CALL_GRACE_PERIOD = datetime.timedelta(hours=4)
+_END_OF_DAY = CallSlot(datetime.time.min, is_next_day=True, location=None)
+
+
+@dataclass(frozen=True)
+class CallState:
+    """One member on one day. `slot` is their call in the live schedule, if they have one."""
+
+    membership: Membership
+    slot: CallSlot | None
+    record: CallRecord | None
+
+    @property
+    def is_confirmed(self) -> bool:
+        return bool(self.slot and self.record and self.record.confirmed_slot == self.slot)
+
+    @property
+    def known_slot(self) -> CallSlot | None:
+        """The slot last sent, or else one that the member confirmed before any send."""
+        return (self.record.sent_slot or self.record.confirmed_slot) if self.record else None
+
+    @property
+    def is_unsent(self) -> bool:
+        if self.slot is None:
+            return self.known_slot is not None
+        return self.record is None or self.record.sent_slot != self.slot
+
+    @property
+    def previous_slot(self) -> CallSlot | None:
+        """The most recent other slot that the member confirmed or was sent."""
+        if self.record is None:
+            return None
+        history = (self.record.confirmed_slot, self.record.sent_slot, self.record.replaced_slot)
+        return next((slot for slot in history if slot and slot != self.slot), None)
+
+    @property
+    def is_awaiting_confirmation(self) -> bool:
+        return self.slot is not None and not self.is_unsent and not self.is_confirmed
+
+
+@dataclass(frozen=True)
+class DayState:
+    shoot: Shoot
+    date: datetime.date
+    shoot_day: ShootDay | None
+    general_slot: CallSlot | None
+    # Every call of the day, earliest first.
+    slots: list[CallSlot]
+    # One for each membership that was loaded.
+    calls: list[CallState]
+
+    def get_call(self, user_id: UUID) -> CallState:
+        for call in self.calls:
+            if call.membership.user_id == user_id:
+                return call
+        # The membership ended between the access check and the load.
+        raise MemberRequiredError
+
+    def list_remindable_calls(self, sender_id: UUID) -> list[CallState]:
+        return [
+            call
+            for call in self.calls
+            if call.is_awaiting_confirmation and call.membership.user_id != sender_id
+        ]
+
+    def get_start(self, slot: CallSlot) -> datetime.datetime:
+        return get_slot_start(slot, self.date, self.shoot.time_zone)
+
+    @property
+    def ends_at(self) -> datetime.datetime:
+        """Midnight at the shoot, or later while a live or sent call is still current."""
+        slots = {*self.slots, *(call.known_slot for call in self.calls if call.known_slot)}
+        expiry_times = [self.get_start(slot) + CALL_GRACE_PERIOD for slot in slots]
+        return max([self.get_start(_END_OF_DAY), *expiry_times])
+
+    @property
+    def has_ended(self) -> bool:
+        return self.ends_at <= get_current_time()
