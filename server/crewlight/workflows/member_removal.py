@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import ApplicationStatus
+from crewlight.applications.service import release_positions
 from crewlight.crew.errors import OwnerMembershipError
 from crewlight.crew.notifications import LEFT_TITLE, REMOVED_TITLE, notify_member, notify_owner
 from crewlight.crew.service import get_membership, record_removal
@@ -18,6 +19,7 @@ async def end_membership(
 ) -> None:
     """End a membership of the locked `shoot`. Accepted applications get `application_status`."""
     await delete_membership(session, shoot.id, user_id)
+    await release_positions(session, shoot, user_id, application_status)
     await sync_listings(session, shoot)
 
 
