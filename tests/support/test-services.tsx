@@ -32,8 +32,8 @@ export function createTestServices() {
       pickOriginalImages: jest.fn().mockResolvedValue([]),
     },
     localNotifications: {
-      getPermission: jest.fn().mockResolvedValue('granted'),
-      requestPermission: jest.fn().mockResolvedValue(undefined),
+      hasPermission: jest.fn().mockResolvedValue(true),
+      requestPermission: jest.fn().mockResolvedValue(true),
       displayNotification: jest.fn().mockResolvedValue(undefined),
       clearNotifications: jest.fn().mockResolvedValue(undefined),
       subscribeToPresses: jest.fn().mockReturnValue(jest.fn()),
