@@ -1,41 +1,49 @@
-"""Reports. A target that the reporter cannot see answers 404, as if it did not exist."""
+"""Reports. Each target passes the access check of the route that shows it."""
 
 from uuid import UUID
 
-from sqlalchemy import Select, null, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewlight.core.errors import NotFoundError
+from crewlight.documents.queries import require_document
+from crewlight.follows.service import require_visible_user
 from crewlight.moderation.models import ReportTargetType
-from crewlight.moderation.predicates import has_no_block
 from crewlight.moderation.reports import ReportTarget, save_report
 from crewlight.moderation.schemas import ReportCreate
+from crewlight.positions.errors import PositionNotFoundError
 from crewlight.positions.models import Position
-from crewlight.shoots.models import Shoot
-from crewlight.shoots.permissions import has_public_page
-from crewlight.users.models import User
+from crewlight.shoots.permissions import require_member, require_viewer
 
 
-def _select_profile(user_id: UUID, reporter_id: UUID) -> Select[str, UUID, None]:
-    return select(User.display_name, User.id, null()).where(
-        User.id == user_id, has_no_block(reporter_id, user_id)
-    )
+async def _require_profile(session: AsyncSession, user_id: UUID, reporter_id: UUID) -> ReportTarget:
+    user = await require_visible_user(session, user_id, reporter_id)
+    return ReportTarget(user.display_name, author_id=user.id, shoot_id=None)
 
 
-def _select_listing(position_id: UUID, reporter_id: UUID) -> Select[str, UUID | None, UUID]:
-    return (
-        select(Position.title, Shoot.owner_id, Shoot.id)
-        .join_from(Position, Shoot)
-        .where(
-            Position.id == position_id, has_public_page(), has_no_block(reporter_id, Shoot.owner_id)
-        )
-    )
+async def _require_listing(
+    session: AsyncSession, position_id: UUID, reporter_id: UUID
+) -> ReportTarget:
+    position = await session.get(Position, position_id)
+    if position is None:
+        raise PositionNotFoundError
+    shoot = (await require_viewer(session, position.shoot_id, reporter_id)).shoot
+    return ReportTarget(position.title, author_id=shoot.owner_id, shoot_id=shoot.id)
+
+
+async def _require_document(
+    session: AsyncSession, document_id: UUID, reporter_id: UUID
+) -> ReportTarget:
+    document = await require_document(session, document_id)
+    await require_member(session, document.shoot_id, reporter_id)
+    return ReportTarget(document.name, author_id=document.uploader_id, shoot_id=document.shoot_id)
+
+
+_TARGET_LOADERS = {
+    ReportTargetType.PROFILE: _require_profile,
+    ReportTargetType.LISTING: _require_listing,
+    ReportTargetType.DOCUMENT: _require_document,
+}
 
 
 async def report_content(session: AsyncSession, reporter_id: UUID, values: ReportCreate) -> None:
-    is_profile = values.target_type is ReportTargetType.PROFILE
-    select_target = _select_profile if is_profile else _select_listing
-    row = (await session.execute(select_target(values.target_id, reporter_id))).one_or_none()
-    if row is None:
-        raise NotFoundError
-    await save_report(session, reporter_id, values, ReportTarget(*row))
+    target = await _TARGET_LOADERS[values.target_type](session, values.target_id, reporter_id)
+    await save_report(session, reporter_id, values, target)
