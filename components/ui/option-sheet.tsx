@@ -20,6 +20,8 @@ interface OptionSheetProps {
   values: string[];
   /** With 1, a choice replaces the value and closes the sheet. */
   maxCount?: number;
+  /** Offers what the user typed as a last option. */
+  buildCustomOption?: (searchText: string) => Option | undefined;
   onChange: (values: string[]) => void;
   onClose: () => void;
 }
@@ -33,12 +35,21 @@ export function OptionSheet(props: OptionSheetProps) {
   );
 }
 
-function OptionList({ options, values, maxCount = Infinity, onChange, onClose }: OptionSheetProps) {
+function OptionList({
+  options,
+  values,
+  maxCount = Infinity,
+  buildCustomOption,
+  onChange,
+  onClose,
+}: OptionSheetProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = options.filter((option) =>
     matchesSearch(`${option.label} ${option.keywords ?? ''}`, searchText),
   );
+  const customOption = buildCustomOption?.(searchText.trim());
+  if (customOption) matches.push(customOption);
 
   function toggleValue(value: string): void {
     if (maxCount === 1) {

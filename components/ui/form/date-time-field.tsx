@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { type ControlledFieldProps, Field, FieldButton } from '@/components/ui/form/field';
+import { IconButton } from '@/components/ui/icon-button';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/lib/device/services';
 import { formatDate } from '@/lib/format/dates';
@@ -19,6 +21,7 @@ interface DateTimeFieldProps<Values extends FieldValues> extends ControlledField
   mode: WallClockMode;
   /** Where the picker starts while the field is empty. */
   suggestedValue?: string;
+  isClearable?: boolean;
 }
 
 export function DateTimeField<Values extends FieldValues>({
@@ -26,6 +29,7 @@ export function DateTimeField<Values extends FieldValues>({
   name,
   mode,
   suggestedValue,
+  isClearable,
   ...fieldProps
 }: DateTimeFieldProps<Values>) {
   const { t } = useTranslation();
@@ -51,14 +55,26 @@ export function DateTimeField<Values extends FieldValues>({
 
   return (
     <Field {...fieldProps} error={fieldState.error?.message}>
-      <FieldButton
-        label={fieldProps.label}
-        valueText={value && mode === 'date' ? formatDate(value) : value}
-        placeholder={t('common.choose')}
-        icon={mode === 'date' ? 'calendar-clear-outline' : 'time-outline'}
-        hasError={fieldState.invalid}
-        onPress={openPicker}
-      />
+      <View className="flex-row items-center">
+        <View className="flex-1">
+          <FieldButton
+            label={fieldProps.label}
+            valueText={value && mode === 'date' ? formatDate(value) : value}
+            placeholder={t('common.choose')}
+            icon={mode === 'date' ? 'calendar-clear-outline' : 'time-outline'}
+            hasError={fieldState.invalid}
+            onPress={openPicker}
+          />
+        </View>
+        {isClearable && value !== '' && (
+          <IconButton
+            variant="plain"
+            icon="close-circle"
+            label={t('common.clear')}
+            onPress={() => field.onChange('')}
+          />
+        )}
+      </View>
       {sheetDate && 'InlinePicker' in dateTimePicker && (
         <Sheet title={fieldProps.label} hasWheel onClose={() => setSheetDate(null)}>
           <dateTimePicker.InlinePicker mode={mode} value={sheetDate} onChange={setSheetDate} />

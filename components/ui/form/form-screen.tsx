@@ -20,6 +20,9 @@ interface FormScreenProps<Values extends FieldValues> {
   /** Leaves the screen after a successful submission. Defaults to going back. */
   onSaved?: () => void;
   headerActions?: ReactNode;
+  /** The input is kept locally, so leaving needs no confirmation. */
+  hasDraft?: boolean;
+  isDestructive?: boolean;
   children: ReactNode;
 }
 
@@ -31,6 +34,8 @@ export function FormScreen<Values extends FieldValues>({
   onSubmit,
   onSaved,
   headerActions,
+  hasDraft,
+  isDestructive,
   children,
 }: FormScreenProps<Values>) {
   const { t } = useTranslation();
@@ -39,7 +44,7 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const canGoBack = navigation.canGoBack();
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) =>
+  usePreventRemove(isDirty && !isSubmitSuccessful && !hasDraft, ({ data }) =>
     confirmDiscard(() => navigation.dispatch(data.action)),
   );
 
@@ -61,7 +66,12 @@ export function FormScreen<Values extends FieldValues>({
       <FormScrollView>{children}</FormScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ActionBar>
-          <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />
+          <Button
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={submitLabel}
+            isLoading={isSubmitting}
+            onPress={onSubmit}
+          />
         </ActionBar>
       </KeyboardStickyView>
     </Screen>

@@ -12,6 +12,7 @@ from crewlight.core.search import normalize_search_text
 class Trade:
     id: str
     label: LocalizedText
+    feminine_label_fr: str
     department_id: str
     department_label: LocalizedText
     # Labels and synonyms in both languages, normalized.
@@ -45,6 +46,7 @@ TRADES = {
     row["id"]: Trade(
         id=row["id"],
         label=LocalizedText(row["label_en"], row["label_fr"]),
+        feminine_label_fr=row["label_fr_feminine"],
         department_id=row["department_id"],
         department_label=LocalizedText(row["department_label_en"], row["department_label_fr"]),
         search_text=_build_search_text(row),

@@ -12,6 +12,8 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
       const storageState = { cookies: [], origins: [{ origin: baseURL, localStorage }] };
       const context = await browser.newContext({ storageState, ...contextOptions });
       contexts.push(context);
+      // Demo reel posters come from video hosts, which tests must not contact.
+      await context.route(/^https:/, (route) => route.abort());
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
       await page.goto(path);
