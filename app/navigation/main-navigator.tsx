@@ -26,6 +26,7 @@ import { ShootScreen } from '@/app/shoots/shoot-screen';
 import { usePendingLink } from '@/hooks/navigation/use-pending-link';
 import { SocketContext } from '@/hooks/realtime/use-socket';
 import { useSocketLifecycle } from '@/hooks/realtime/use-socket-lifecycle';
+import { useLanguageSync } from '@/hooks/settings/use-language-sync';
 import type { StackParamList } from '@/lib/navigation/routes';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -36,6 +37,7 @@ const FORM_OPTIONS = { animation: 'slide_from_bottom' } as const;
 export function MainNavigator() {
   const connection = useSocketLifecycle();
   usePendingLink();
+  useLanguageSync();
   return (
     <SocketContext value={connection}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
