@@ -2,6 +2,7 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.clock import get_current_time
+from crewlight.listings.service import refresh_listings
 from crewlight.matching.alerts import send_match_alerts
 from crewlight.positions.models import Position
 from crewlight.positions.predicates import is_listed
@@ -21,5 +22,10 @@ async def sync_listings(session: AsyncSession, shoot: Shoot) -> None:
         .values(listed_at=get_current_time())
         .returning(Position)
     )
-    for position in newly_listed_positions.all():
+    # Positions of one trade match the same users, and a user gets one alert per shoot.
+    first_position_by_trade: dict[str, Position] = {}
+    for position in sorted(newly_listed_positions, key=lambda position: position.created_at):
+        first_position_by_trade.setdefault(position.trade, position)
+    for position in first_position_by_trade.values():
         await send_match_alerts(session, shoot, position)
+    await refresh_listings(session, [shoot.id])

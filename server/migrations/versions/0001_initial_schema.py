@@ -775,6 +775,127 @@ def upgrade() -> None:
         sa.UniqueConstraint("token", name=op.f("uq_call_records_token")),
     )
     op.create_table(
+        "listings",
+        sa.Column("position_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("trade", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("job", "casting", name="positionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("day_rate", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shoot_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("shoot_title", sa.Text(), nullable=False),
+        sa.Column(
+            "genre",
+            sa.Enum(
+                "fiction",
+                "documentary",
+                "advertising",
+                "music_video",
+                "short_film",
+                "feature_film",
+                "other",
+                name="genre",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cover_file_id", sa.Uuid(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("location_city", sa.Text(), nullable=False),
+        sa.Column("region", sa.Text(), nullable=False),
+        sa.Column("trade_sort_key_en", sa.Text(collation="C"), nullable=False),
+        sa.Column("trade_sort_key_fr", sa.Text(collation="C"), nullable=False),
+        sa.Column("city_sort_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("shoot_title_sort_key", sa.Text(collation="C"), nullable=False),
+        sa.Column("rate_group", sa.Integer(), nullable=False),
+        sa.Column("negated_day_rate", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("source_hash", sa.Text(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["position_id"],
+            ["positions.id"],
+            name=op.f("fk_listings_position_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("position_id", name=op.f("pk_listings")),
+    )
+    op.create_index(
+        "ix_listings_city_sort_key",
+        "listings",
+        ["city_sort_key", "start_date", "position_id", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_genre_kind_start_date_end_date"),
+        "listings",
+        ["genre", "kind", "start_date", "end_date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_listed_at",
+        "listings",
+        ["listed_at", "position_id", "start_date", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_rate_group",
+        "listings",
+        ["rate_group", "negated_day_rate", "position_id", "start_date", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_region_genre_start_date_end_date_kind"),
+        "listings",
+        ["region", "genre", "start_date", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_search_vector"),
+        "listings",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(op.f("ix_listings_shoot_id"), "listings", ["shoot_id"], unique=False)
+    op.create_index(
+        "ix_listings_shoot_title_sort_key",
+        "listings",
+        ["shoot_title_sort_key", "start_date", "position_id", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_start_date",
+        "listings",
+        ["start_date", "position_id", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_listings_trade_region_genre_start_date_end_date_kind"),
+        "listings",
+        ["trade", "region", "genre", "start_date", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_trade_sort_key_en",
+        "listings",
+        ["trade_sort_key_en", "start_date", "position_id", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_listings_trade_sort_key_fr",
+        "listings",
+        ["trade_sort_key_fr", "start_date", "position_id", "end_date", "kind"],
+        unique=False,
+    )
+    op.create_table(
         "schedule_entry_members",
         sa.Column("entry_id", sa.Uuid(), nullable=False),
         sa.Column("membership_id", sa.Uuid(), nullable=False),
@@ -807,6 +928,21 @@ def downgrade() -> None:
         op.f("ix_schedule_entry_members_membership_id"), table_name="schedule_entry_members"
     )
     op.drop_table("schedule_entry_members")
+    op.drop_index("ix_listings_trade_sort_key_fr", table_name="listings")
+    op.drop_index("ix_listings_trade_sort_key_en", table_name="listings")
+    op.drop_index(
+        op.f("ix_listings_trade_region_genre_start_date_end_date_kind"), table_name="listings"
+    )
+    op.drop_index("ix_listings_start_date", table_name="listings")
+    op.drop_index("ix_listings_shoot_title_sort_key", table_name="listings")
+    op.drop_index(op.f("ix_listings_shoot_id"), table_name="listings")
+    op.drop_index(op.f("ix_listings_search_vector"), table_name="listings", postgresql_using="gin")
+    op.drop_index(op.f("ix_listings_region_genre_start_date_end_date_kind"), table_name="listings")
+    op.drop_index("ix_listings_rate_group", table_name="listings")
+    op.drop_index("ix_listings_listed_at", table_name="listings")
+    op.drop_index(op.f("ix_listings_genre_kind_start_date_end_date"), table_name="listings")
+    op.drop_index("ix_listings_city_sort_key", table_name="listings")
+    op.drop_table("listings")
     op.drop_table("call_records")
     op.drop_index(op.f("ix_applications_applicant_id_created_at_id"), table_name="applications")
     op.drop_table("applications")
