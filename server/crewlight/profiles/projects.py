@@ -45,7 +45,8 @@ async def create_project(
 ) -> ManualProject:
     ownership = ManualProject.user_id == user_id
     if await is_retried_create(session, ManualProject.id, values.id, ownership=ownership):
-        return await session.get_one(ManualProject, values.id)
+        # The user can correct the form between a lost response and the retry.
+        return await update_project(session, values.id, user_id, values)
     await lock_user(session, user_id)
     if await session.scalar(select(count_projects(user_id) >= MAX_PROJECTS_PER_USER)):
         raise ProjectLimitError(max_count=MAX_PROJECTS_PER_USER)
@@ -55,7 +56,10 @@ async def create_project(
 
 
 async def update_project(
-    session: AsyncSession, project_id: UUID, user_id: UUID, changes: ManualProjectUpdate
+    session: AsyncSession,
+    project_id: UUID,
+    user_id: UUID,
+    changes: ManualProjectCreate | ManualProjectUpdate,
 ) -> ManualProject:
     project = await _lock_own_project(session, project_id, user_id)
     apply_changes(project, changes)

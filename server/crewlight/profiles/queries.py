@@ -14,6 +14,7 @@ from crewlight.profiles.gallery import list_photos
 from crewlight.profiles.projects import list_projects
 from crewlight.profiles.schemas import ManualProjectDetail, OwnProfile, Profile, build_photo_detail
 from crewlight.users.models import User
+from crewlight.users.phones import format_phone
 from crewlight.users.schemas import build_user_summary
 from crewlight.users.video_links import parse_video_link
 
@@ -64,5 +65,6 @@ async def get_own_profile(session: AsyncSession, user_id: UUID, language: Langua
         email=account.email,
         is_email_verified=account.is_email_verified,
         phone=user.phone,
+        formatted_phone=format_phone(user.phone),
         language=account.language,
     )

@@ -86,6 +86,7 @@ class OwnProfile(Profile):
     email: str
     is_email_verified: bool
     phone: str | None
+    formatted_phone: str | None
     language: Language
 
 
