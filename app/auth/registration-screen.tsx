@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/auth-layout';
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
+import { PendingInviteNotice } from '@/components/auth/pending-invite-notice';
+import { PolicyLinks } from '@/components/auth/policy-links';
 import { Button } from '@/components/ui/button';
 import { useRegistration } from '@/hooks/auth/use-authentication';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
@@ -23,6 +25,7 @@ export function RegistrationScreen() {
       title={t('auth.registrationTitle')}
       subtitle={t('auth.registrationSubtitle')}
     >
+      <PendingInviteNotice />
       <EmailField
         control={form.control}
         name="email"
@@ -44,6 +47,7 @@ export function RegistrationScreen() {
         onPress={submitForm}
         className="mt-2"
       />
+      <PolicyLinks />
     </AuthLayout>
   );
 }

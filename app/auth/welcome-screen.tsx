@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AuthLayout } from '@/components/auth/auth-layout';
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
+import { PendingInviteNotice } from '@/components/auth/pending-invite-notice';
 import { Button } from '@/components/ui/button';
 import { LinkButton } from '@/components/ui/link-button';
 import { useSignIn } from '@/hooks/auth/use-authentication';
@@ -22,6 +23,7 @@ export function WelcomeScreen() {
 
   return (
     <AuthLayout title={t('auth.welcomeTitle')} subtitle={t('auth.welcomeSubtitle')}>
+      <PendingInviteNotice />
       <EmailField
         control={form.control}
         name="email"

@@ -11,6 +11,7 @@ import { AppState } from 'react-native';
 import { setApiBaseUrl } from '@/lib/api/client';
 import type { Services } from '@/lib/device/services';
 import { restorePendingLink, subscribeToLinks } from '@/lib/navigation/pending-link-store';
+import { connectSavedFiles } from '@/lib/offline/saved-files';
 import { persistSessionChanges, restoreSession } from '@/lib/session/session-persistence';
 import { useSessionStore } from '@/lib/session/session-store';
 import { applyLanguagePreference, restoreLanguagePreference } from '@/lib/settings/language-store';
@@ -33,7 +34,12 @@ function subscribeToAppState(): () => void {
 }
 
 /** Connects the services to the app's stores. Returns true once the first screen can render. */
-export function useAppStartup({ apiBaseUrl, networkStatus, tokenStorage }: Services): boolean {
+export function useAppStartup({
+  apiBaseUrl,
+  fileStorage,
+  networkStatus,
+  tokenStorage,
+}: Services): boolean {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isRestoring = useSessionStore((session) => session.status === 'restoring');
   const [isLanguageRestored, setIsLanguageRestored] = useState(false);
@@ -41,6 +47,7 @@ export function useAppStartup({ apiBaseUrl, networkStatus, tokenStorage }: Servi
   useEffect(() => {
     setApiBaseUrl(apiBaseUrl);
     const unsubscribers = [
+      connectSavedFiles(fileStorage),
       networkStatus.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
       persistSessionChanges(tokenStorage),
       subscribeToAppState(),
@@ -50,7 +57,7 @@ export function useAppStartup({ apiBaseUrl, networkStatus, tokenStorage }: Servi
     void restorePendingLink();
     void restoreSession(tokenStorage);
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [apiBaseUrl, networkStatus, tokenStorage]);
+  }, [apiBaseUrl, fileStorage, networkStatus, tokenStorage]);
 
   return (areFontsLoaded || fontError !== null) && isLanguageRestored && !isRestoring;
 }

@@ -63,3 +63,9 @@ test('refused refresh returns to Welcome', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+test('Welcome mentions a pending invite', async () => {
+  await renderSignedOutApp('/invite/token-1');
+
+  expect(await screen.findByText(/to open your invite/)).toBeOnTheScreen();
+});

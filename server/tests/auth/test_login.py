@@ -1,11 +1,7 @@
 from datetime import timedelta
 
 from crewlight.auth.service import LOGIN_RATE_LIMIT
-from dev.api_client import PASSWORD
-
-
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.accounts import post_login
 
 
 async def exhaust_login_attempts(client, email):
