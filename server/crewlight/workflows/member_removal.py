@@ -18,9 +18,10 @@ async def end_membership(
     session: AsyncSession, shoot: Shoot, user_id: UUID, application_status: ApplicationStatus
 ) -> None:
     """End a membership of the locked `shoot`. Accepted applications get `application_status`."""
-    await delete_membership(session, shoot.id, user_id)
     await release_positions(session, shoot, user_id, application_status)
     await sync_listings(session, shoot)
+    # Last, so that membership.ended is the final event that the user receives from this shoot.
+    await delete_membership(session, shoot.id, user_id)
 
 
 async def leave_shoot(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> None:
