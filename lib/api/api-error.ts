@@ -17,6 +17,11 @@ export class ApiError extends Error {
     this.status = status;
   }
 
+  /** Whether repeating the same request can succeed. */
+  get isTransient(): boolean {
+    return this.status === 0 || this.status >= 500;
+  }
+
   /** Whether the resource was deleted, or the user may no longer see it. */
   get isGone(): boolean {
     return this.status === 403 || this.status === 404 || this.status === 410;

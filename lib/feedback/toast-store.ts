@@ -29,9 +29,8 @@ export function showSuccessToast(message: string): void {
 
 /** Offers Retry when `onRetry` is given and repeating the request can succeed. */
 export function showErrorToast(error: unknown, onRetry?: () => void): void {
-  const { code, message, status } = convertToApiError(error);
+  const { code, message, isTransient } = convertToApiError(error);
   if (code === 'offline') return showToast({ message, icon: 'cloud-offline-outline' });
-  const isTransient = status === 0 || status >= 500;
   const action =
     onRetry && isTransient ? { label: i18n.t('common.retry'), onPress: onRetry } : undefined;
   showToast({ message, icon: 'alert-circle-outline', action });

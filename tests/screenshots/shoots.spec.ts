@@ -24,6 +24,7 @@ test('my shoots without content', async ({ openApp, t }) => {
   const pendingRoute = new Promise(
     (resolve) => void page.route('**/shoots', resolve, { times: 1 }),
   );
+  await page.reload();
   await page.getByRole('tab', { name: t('common.tabs.MyShoots') }).click();
   await captureScreen(page, 'shoots/list-loading', { isLoading: true });
   await (await pendingRoute).abort();

@@ -55,12 +55,23 @@ class OutboxMessage(Base):
     account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
+    # The user whom a mail names. Deleting that account also deletes the mail.
+    actor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("accounts.id", ondelete="CASCADE"), index=True
+    )
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     created_at: Mapped[CreationTime]
 
 
 def enqueue_message(
-    session: AsyncSession, payload: OutboxPayload, account_id: UUID | None = None
+    session: AsyncSession,
+    payload: OutboxPayload,
+    account_id: UUID | None = None,
+    actor_id: UUID | None = None,
 ) -> None:
-    session.add(OutboxMessage(payload=payload.model_dump(mode="json"), account_id=account_id))
+    session.add(
+        OutboxMessage(
+            payload=payload.model_dump(mode="json"), account_id=account_id, actor_id=actor_id
+        )
+    )

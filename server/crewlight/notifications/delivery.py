@@ -6,11 +6,12 @@ from urllib.parse import urlencode
 from uuid import UUID
 
 from more_itertools import chunked
-from sqlalchemy import ColumnElement, Select, Uuid, exists, func, insert, literal, select
+from sqlalchemy import ColumnElement, Select, Uuid, exists, false, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.models import Account
+from crewlight.core.clock import get_current_time
 from crewlight.core.events import EventType, publish_user_event
 from crewlight.core.i18n import LocalizedText
 from crewlight.core.outbox import Mail, MailButton, PushBatch, enqueue_message
@@ -62,6 +63,8 @@ async def notify_users(
         literal(content.target_path).label("target_path"),
         literal(asdict(content.title), JSONB).label("title"),
         literal(asdict(content.body), JSONB).label("body"),
+        false().label("is_read"),
+        literal(get_current_time()).label("created_at"),
     ).where(User.id.in_(recipients), ~is_disabled)
     result = await session.execute(
         insert(Notification)
@@ -90,4 +93,4 @@ async def mail_users(
             paragraphs=[content.body.translate(account.language)],
             button=MailButton(label=OPEN_APP_LABEL.translate(account.language), url=url),
         )
-        enqueue_message(session, mail, account.id)
+        enqueue_message(session, mail, account.id, content.actor_id)
