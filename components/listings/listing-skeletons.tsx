@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+
+const CARD_COUNT = 4;
+
+export function ListingCardsSkeleton() {
+  return Array.from({ length: CARD_COUNT }, (_, index) => (
+    <Card key={index} className="mb-3 gap-3">
+      <View className="flex-row gap-3">
+        <SkeletonBlock className="size-[68px] rounded-thumbnail" />
+        <View className="flex-1 gap-2">
+          <SkeletonBlock className="h-[18px] w-3/4" />
+          <SkeletonBlock className="h-3 w-1/2" />
+          <SkeletonBlock className="h-[22px] w-20" />
+        </View>
+        <SkeletonBlock className="h-[18px] w-12" />
+      </View>
+      <View className="flex-row justify-between">
+        <SkeletonBlock className="h-4 w-2/5" />
+        <SkeletonBlock className="h-4 w-1/5" />
+      </View>
+    </Card>
+  ));
+}
+
+export function ListingAboutSkeleton() {
+  return (
+    <View className="gap-3 pt-1">
+      <SkeletonBlock className="h-5 w-2/5" />
+      <SkeletonBlock className="h-3.5" />
+      <SkeletonBlock className="h-3.5" />
+      <SkeletonBlock className="mb-2 h-3.5 w-3/5" />
+      <SkeletonRows rowCount={1} leadingClassName="size-11 rounded-full" />
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useIsOnline } from '@/hooks/query/use-is-online';
+import type { ListingSort, ListingSummary } from '@/lib/api/generated/api.schemas';
+import { getListing, searchListings } from '@/lib/api/generated/listings';
+import { cursorPagination, flattenPages } from '@/lib/api/pagination';
+import { hasActiveFilter, type ListingFilters } from '@/lib/listings/filter-store';
+import type { Listing } from '@/lib/listings/listing';
+import {
+  buildListingKey,
+  findCachedSummary,
+  LISTING_SEARCH_KEY,
+} from '@/lib/listings/listing-cache';
+
+const REFETCH_INTERVAL_MS = 60_000;
+// Each search text is a cache entry, which the default lifetime would keep for weeks.
+const FILTERED_CACHE_LIFETIME_MS = 12 * 60 * 60_000;
+
+export type ListingQuery = Pick<
+  UseQueryResult<Listing>,
+  'data' | 'dataUpdatedAt' | 'error' | 'isFetching' | 'refetch'
+>;
+
+export function useListings(
+  filters: ListingFilters,
+  sort: ListingSort,
+): UseInfiniteQueryResult<ListingSummary[]> {
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  return useInfiniteQuery({
+    queryKey: [...LISTING_SEARCH_KEY, filters, sort],
+    queryFn: ({ pageParam }) => searchListings({ ...filters, sort, cursor: pageParam }),
+    ...cursorPagination,
+    select: flattenPages,
+    // Offline, the previous results would stay indefinitely under filters that they do not match.
+    placeholderData: isOnline ? keepPreviousData : undefined,
+    // An unsubscribed query stops polling. It refetches, if stale, when it subscribes again.
+    subscribed: isFocused,
+    staleTime: 0,
+    refetchInterval: REFETCH_INTERVAL_MS,
+    ...(hasActiveFilter(filters) && { gcTime: FILTERED_CACHE_LIFETIME_MS }),
+  });
+}
+
+/** Until the detail loads, its data is the listing's cached card, which also opens it offline. */
+export function useListing(positionId: string): ListingQuery {
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const query = useQuery({
+    queryKey: buildListingKey(positionId),
+    queryFn: () => getListing(positionId),
+    subscribed: isFocused,
+    staleTime: 0,
+  });
+  return query.isPending ? { ...query, ...findCachedSummary(queryClient, positionId) } : query;
+}
