@@ -22,6 +22,7 @@ from crewlight.applications.predicates import is_application_visible
 from crewlight.applications.schemas import ApplicationCreate
 from crewlight.core.idempotency import is_retried_create
 from crewlight.core.schemas import apply_changes
+from crewlight.moderation.predicates import has_no_block
 from crewlight.positions.errors import PositionNotOpenError
 from crewlight.positions.models import Position, PositionStatus
 from crewlight.positions.predicates import is_listed
@@ -53,7 +54,11 @@ async def create_application(
     if await session.scalar(select(exists().where(is_duplicate))):
         raise DuplicateApplicationError
     position = await session.scalar(
-        select(Position).join(Shoot).where(Position.id == values.position_id, is_listed())
+        select(Position)
+        .join(Shoot)
+        .where(
+            Position.id == values.position_id, is_listed(), has_no_block(user_id, Shoot.owner_id)
+        )
     )
     if position is None:
         raise PositionNotOpenError

@@ -1,0 +1,76 @@
+import pytest
+
+from dev.seed.context import format_relative_date
+from tests.support.positions import (
+    create_application,
+    create_position,
+    hire_user,
+    list_my_applications,
+)
+from tests.support.shoots import create_shoot
+
+
+async def test_list_holds_only_own_applications_newest_first(
+    owner, user, member, shoot, position, application
+):
+    await create_application(member, position)
+    newer_application = await create_application(user, await create_position(owner, shoot))
+
+    items = await list_my_applications(user)
+
+    assert [item["id"] for item in items] == [newer_application["id"], application["id"]]
+
+
+async def test_unanswered_application_shows_that_position_is_filled(
+    owner, user, member, position, application
+):
+    await hire_user(owner, member, position)
+
+    [item] = await list_my_applications(user)
+
+    assert (item["status"], item["position"]["status"]) == ("pending", "filled")
+
+
+async def test_pending_count_excludes_answered_and_closed(owner, user, shoot, application):
+    await hire_user(owner, user, await create_position(owner, shoot, headcount=2))
+    closed_position = await create_position(owner, shoot)
+    await create_application(user, closed_position)
+    await owner.post(f"/positions/{closed_position['id']}/close")
+
+    assert (await user.get("/applications/pending-count")).json() == {"pending_count": 1}
+
+
+@pytest.mark.parametrize(
+    ("start_offset", "end_offset", "expected_title"),
+    [(20, 29, None), (20, 30, "Low Tide"), (40, 50, "Low Tide"), (41, 50, None)],
+)
+async def test_overlap_names_own_shoot_that_shares_a_day(
+    user, application, start_offset, end_offset, expected_title
+):
+    await create_shoot(
+        user,
+        title="Low Tide",
+        start_date=format_relative_date(start_offset),
+        end_date=format_relative_date(end_offset),
+    )
+
+    [item] = await list_my_applications(user)
+
+    assert item["overlapping_shoot_title"] == expected_title
+
+
+async def test_overlap_ignores_archived_shoot(user, application):
+    own_shoot = await create_shoot(user)
+    await user.post(f"/shoots/{own_shoot['id']}/archive")
+
+    [item] = await list_my_applications(user)
+
+    assert item["overlapping_shoot_title"] is None
+
+
+async def test_overlap_ignores_shoot_of_the_application(owner, user, position):
+    await hire_user(owner, user, position)
+
+    [item] = await list_my_applications(user)
+
+    assert item["overlapping_shoot_title"] is None
