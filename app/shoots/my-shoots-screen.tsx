@@ -9,6 +9,8 @@ import { NewShootButton } from '@/components/shoots/new-shoot-button';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { usePendingApplicationCount } from '@/hooks/applications/use-applications';
+import { joinDetails } from '@/lib/format/text';
 import type { TabParamList } from '@/lib/navigation/routes';
 
 export function MyShootsScreen({
@@ -17,6 +19,11 @@ export function MyShootsScreen({
 }: BottomTabScreenProps<TabParamList, 'MyShoots'>) {
   const { t } = useTranslation();
   const section = route.params?.section ?? 'shoots';
+  const pendingCount = usePendingApplicationCount();
+  const applicationsLabel = joinDetails(
+    t('shoots.list.applications'),
+    pendingCount > 0 && String(pendingCount),
+  );
   return (
     <Screen>
       <TabHeader
@@ -32,7 +39,7 @@ export function MyShootsScreen({
         <SegmentedControl
           options={[
             { value: 'shoots', label: t('shoots.list.shoots') },
-            { value: 'applications', label: t('shoots.list.applications') },
+            { value: 'applications', label: applicationsLabel },
           ]}
           value={section}
           onChange={(value) => navigation.setParams({ section: value })}

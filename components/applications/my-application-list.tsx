@@ -1,4 +1,40 @@
-// TODO: not implemented.
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { MyApplicationCard } from '@/components/applications/my-application-card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useMyApplications } from '@/hooks/applications/use-applications';
+import { invalidateKeys } from '@/lib/query/query-client';
+import { queryKeys } from '@/lib/query/query-keys';
+
 export function MyApplicationList() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = useMyApplications();
+  // A pull also refreshes the pending count above the list.
+  const refetch = () => invalidateKeys(queryClient, [queryKeys.myApplications]);
+
+  return (
+    <QueryList
+      query={{ ...query, refetch }}
+      items={query.data}
+      renderItem={(application) => <MyApplicationCard application={application} />}
+      skeleton={<SkeletonRows leadingClassName="size-[52px] rounded-thumbnail" />}
+      empty={
+        <EmptyState
+          icon="paper-plane-outline"
+          title={t('applications.mine.emptyTitle')}
+          message={t('applications.mine.emptyMessage')}
+          action={{
+            label: t('applications.mine.browse'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Listings' }),
+          }}
+        />
+      }
+    />
+  );
 }

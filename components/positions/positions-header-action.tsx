@@ -1,6 +1,19 @@
-import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-// TODO: not implemented.
-export function PositionsHeaderAction(_props: { shoot: ShootDetail }) {
-  return null;
+import { IconButton } from '@/components/ui/icon-button';
+import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { canManagePositions } from '@/lib/positions/permissions';
+
+export function PositionsHeaderAction({ shoot }: { shoot: ShootDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!canManagePositions(shoot)) return null;
+  return (
+    <IconButton
+      icon="add"
+      label={t('positions.newPosition')}
+      onPress={() => navigation.navigate('PositionEditor', { shootId: shoot.id })}
+    />
+  );
 }

@@ -1,6 +1,57 @@
-import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
-// TODO: not implemented.
-export function PositionsTab(_props: { shoot: ShootDetail }) {
-  return null;
+import { PositionCard } from '@/components/positions/position-card';
+import { PositionsSkeleton } from '@/components/positions/positions-skeleton';
+import { UnlistedNotice } from '@/components/positions/unlisted-notice';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { useExpandedPositions } from '@/hooks/positions/use-expanded-positions';
+import { usePositions } from '@/hooks/positions/use-positions';
+import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { canManagePositions } from '@/lib/positions/permissions';
+import { invalidateKeys } from '@/lib/query/query-client';
+import { buildShootKey } from '@/lib/query/query-keys';
+
+export function PositionsTab({ shoot }: { shoot: ShootDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = usePositions(shoot.id);
+  const { expandedIds, togglePosition } = useExpandedPositions(query.data);
+  const canManage = canManagePositions(shoot);
+  // A pull also refreshes the applicants of expanded positions.
+  const refetch = () => invalidateKeys(queryClient, [buildShootKey(shoot.id)]);
+  const addAction = {
+    label: t('positions.list.add'),
+    onPress: () => navigation.navigate('PositionEditor', { shootId: shoot.id }),
+  };
+
+  return (
+    <QueryList
+      query={{ ...query, refetch }}
+      items={query.data}
+      header={canManage && query.data?.length ? <UnlistedNotice shoot={shoot} /> : undefined}
+      renderItem={(position) => (
+        <PositionCard
+          shoot={shoot}
+          position={position}
+          isExpanded={expandedIds.includes(position.id)}
+          onToggle={() => togglePosition(position.id)}
+        />
+      )}
+      skeleton={<PositionsSkeleton />}
+      empty={
+        <EmptyState
+          icon="briefcase-outline"
+          title={t('positions.list.emptyTitle')}
+          message={t(
+            canManage ? 'positions.list.ownerEmptyMessage' : 'positions.list.emptyMessage',
+          )}
+          action={canManage ? addAction : undefined}
+        />
+      }
+    />
+  );
 }
