@@ -7,7 +7,7 @@ from crewlight.core.search import normalize_search_text
 _TRADE_IDS_BY_NAME = {
     normalize_search_text(name): trade.id
     for trade in TRADES.values()
-    for name in (trade.id, trade.label.en, trade.label.fr)
+    for name in (trade.id, trade.label.en, trade.label.fr, trade.feminine_label_fr)
 }
 
 
