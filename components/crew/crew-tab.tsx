@@ -1,6 +1,47 @@
-import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
-// TODO: not implemented.
-export function CrewTab(_props: { shoot: ShootDetail }) {
-  return null;
+import { CrewList } from '@/components/crew/crew-list';
+import { MemberSheet } from '@/components/crew/member-sheet';
+import { InviteSheet } from '@/components/invites/invite-sheet';
+import { useCrew } from '@/hooks/crew/use-crew';
+import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import { canManageShoot, isShootActive } from '@/lib/shoots/permissions';
+
+export function CrewTab({ shoot }: { shoot: ShootDetail }) {
+  const navigation = useNavigation();
+  const query = useCrew(shoot.id);
+  const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
+  const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
+  const selectedMember = query.data?.find(({ id }) => id === selectedMemberId);
+  // Otherwise the sheet of a member who is gone would reopen when they rejoin.
+  if (selectedMemberId !== null && !selectedMember) setSelectedMemberId(null);
+
+  const canInvite = canManageShoot(shoot) && isShootActive(shoot);
+  const openProfile = useCallback(
+    (userId: string) => navigation.dispatch(StackActions.push('Profile', { userId })),
+    [navigation],
+  );
+
+  return (
+    <>
+      <CrewList
+        query={query}
+        memberCount={shoot.member_count}
+        onMemberPress={canManageShoot(shoot) ? setSelectedMemberId : openProfile}
+        onInvite={canInvite ? () => setIsInviteSheetOpen(true) : undefined}
+      />
+      {canInvite && isInviteSheetOpen && (
+        <InviteSheet shoot={shoot} onClose={() => setIsInviteSheetOpen(false)} />
+      )}
+      {selectedMember && (
+        <MemberSheet
+          shoot={shoot}
+          member={selectedMember}
+          onOpenProfile={() => openProfile(selectedMember.id)}
+          onClose={() => setSelectedMemberId(null)}
+        />
+      )}
+    </>
+  );
 }
