@@ -1,4 +1,48 @@
-// TODO: not implemented.
-export function OfflineSync() {
+import { useQuery } from '@tanstack/react-query';
+
+import { useCallSync } from '@/hooks/calls/use-call-sync';
+import { buildCrewQuery } from '@/hooks/crew/use-crew';
+import { useDocumentSync } from '@/hooks/offline/use-document-sync';
+import { useFormerShootCleanup } from '@/hooks/offline/use-former-shoot-cleanup';
+import {
+  useSavedFileCleanup,
+  useShootIdsWithSavedFiles,
+} from '@/hooks/offline/use-saved-file-cleanup';
+import { useSyncedShootIds } from '@/hooks/offline/use-synced-shoots';
+import { useShootRoom } from '@/hooks/realtime/use-socket';
+import { buildScheduleQuery } from '@/hooks/schedule/use-schedule';
+import { useMyShoots, useShoot } from '@/hooks/shoots/use-shoots';
+
+/** A mounted query refetches on every event, reconnection and foregrounding, and is persisted. */
+function ShootSync({ shootId }: { shootId: string }) {
+  useShootRoom(shootId);
+  useShoot(shootId);
+  useQuery(buildScheduleQuery(shootId));
+  useQuery(buildCrewQuery(shootId));
+  useCallSync(shootId);
+  useDocumentSync(shootId);
   return null;
+}
+
+function SavedFileCleanup({ shootId }: { shootId: string }) {
+  useSavedFileCleanup(shootId);
+  return null;
+}
+
+/** Keeps on the phone what the user needs with no signal, and drops what they may no longer see. */
+export function OfflineSync() {
+  useMyShoots();
+  useFormerShootCleanup();
+  const syncedShootIds = useSyncedShootIds();
+  const shootIdsWithFiles = useShootIdsWithSavedFiles();
+  return (
+    <>
+      {syncedShootIds.map((shootId) => (
+        <ShootSync key={shootId} shootId={shootId} />
+      ))}
+      {shootIdsWithFiles.map((shootId) => (
+        <SavedFileCleanup key={shootId} shootId={shootId} />
+      ))}
+    </>
+  );
 }

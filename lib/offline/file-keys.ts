@@ -12,14 +12,10 @@ export function buildDocumentKey(shootDocument: ShootDocument, variant: FileVari
 /** Null for the key of an export. */
 export function parseDocumentKey(key: string): { shootId: string; documentId: string } | null {
   const [shootId = '', documentId = ''] = key.split(SEPARATOR);
-  return isExportKey(key) ? null : { shootId, documentId };
+  return key.startsWith(EXPORT_PREFIX) ? null : { shootId, documentId };
 }
 
 /** An export is generated for each request, so its key is never reused. */
 export function createExportKey(): string {
   return EXPORT_PREFIX + randomUUID();
-}
-
-export function isExportKey(key: string): boolean {
-  return key.startsWith(EXPORT_PREFIX);
 }
