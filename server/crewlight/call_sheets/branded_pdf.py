@@ -2,10 +2,11 @@
 
 from collections.abc import Iterable, Sequence
 from pathlib import Path
+from typing import cast
 
 from anyascii import anyascii
 from fpdf import FPDF, FontFace
-from fpdf.enums import Align, XPos, YPos
+from fpdf.enums import Align, MethodReturnValue, XPos, YPos
 from fpdf.fonts import TTFFont
 
 from crewlight.call_sheets import styles
@@ -13,6 +14,8 @@ from crewlight.call_sheets import styles
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 
 MARGIN = 14
+CELL_PADDING = 2
+MAX_CELL_LINES = 58
 # Input normalization removes U+200B, so unlike the default "{nb}" no user text can contain this.
 PAGE_COUNT_ALIAS = "0\u200b0"
 
@@ -74,13 +77,27 @@ class BrandedPdf(FPDF):
         self.write_paragraph(text, styles.HEADING)
         self.ln(2)
 
+    def _truncate_to_page(self, text: str, style: FontFace, column_width: float) -> str:
+        """Cut `text` if transliteration makes it taller than a page, which a row cannot span."""
+        if self.normalize_text(text) == text:
+            return text
+        text_width = column_width - 2 * CELL_PADDING
+        with self.use_font_face(style):
+            lines = cast(
+                list[str],
+                self.multi_cell(
+                    text_width, text=text, dry_run=True, output=MethodReturnValue.LINES
+                ),
+            )
+        return text if len(lines) <= MAX_CELL_LINES else "\n".join([*lines[:MAX_CELL_LINES], "…"])
+
     def write_table(
         self,
         column_widths: Sequence[float],
         rows: Iterable[Sequence[Cell]],
         headings: Sequence[str] = (),
     ) -> None:
-        """`column_widths` are proportions. `headings` repeat on every page of the table."""
+        """`column_widths` add up to the content width. `headings` repeat on every page."""
         self.set_draw_color(styles.OUTLINE_COLOR)
         with self.table(
             col_widths=column_widths,
@@ -88,7 +105,7 @@ class BrandedPdf(FPDF):
             first_row_as_headings=bool(headings),
             headings_style=styles.TABLE_HEADING,
             line_height=4,
-            padding=(1.1, 2),
+            padding=(1.1, CELL_PADDING),
             text_align="LEFT",
             v_align="TOP",
         ) as table:
@@ -96,8 +113,8 @@ class BrandedPdf(FPDF):
                 table.row([heading.upper() for heading in headings])
             for cells in rows:
                 row = table.row()
-                for text, style in cells:
-                    row.cell(text, style=style)
+                for (text, style), width in zip(cells, column_widths, strict=True):
+                    row.cell(self._truncate_to_page(text, style, width), style=style)
 
     def draw_slate_stripe(self) -> None:
         """Draw the call card's clapperboard stripe across the page, and move below it."""

@@ -1,7 +1,7 @@
 """A member's own calls as an iCalendar file."""
 
 from collections.abc import Sequence
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from uuid import UUID, uuid5
 
 from icalendar import Calendar, Event
@@ -20,8 +20,8 @@ from crewlight.schedule.call_resolution import (
     localize_shoot_day,
 )
 from crewlight.schedule.errors import NoOwnCallError
-from crewlight.schedule.queries import list_entries
-from crewlight.schedule.schemas import ScheduleEntryDetail, format_time
+from crewlight.schedule.queries import list_call_dates, list_entries
+from crewlight.schedule.schemas import format_time
 from crewlight.shoots.models import Shoot
 from crewlight.shoots.permissions import require_member
 
@@ -57,27 +57,34 @@ def _build_event(
 
 
 def _render_calendar(
-    shoot: Shoot, entries: Sequence[ScheduleEntryDetail], user_id: UUID, language: Language
+    shoot: Shoot,
+    user_id: UUID,
+    calls: Sequence[ScheduledCall],
+    call_dates: Sequence[date],
+    language: Language,
 ) -> bytes:
-    entries_by_date = map_reduce(
-        (entry for entry in entries if entry.is_call), keyfunc=lambda entry: entry.date
-    )
-    member_calls = (find_member_call(day, user_id) for day in entries_by_date.values())
-    calls = [call for call in member_calls if call]
-    if not calls:
-        raise NoOwnCallError
-
     calendar = Calendar(prodid="-//Crewlight//Calls//EN", version="2.0", method="PUBLISH")
     export_time = get_current_time()
     for call in calls:
-        shoot_day = find_shoot_day(shoot, entries_by_date, call.date)
+        shoot_day = find_shoot_day(shoot, call_dates, call.date)
         calendar.add_component(_build_event(shoot, user_id, call, shoot_day, language, export_time))
     return bytes(calendar.to_ical())
+
+
+async def require_member_calls(
+    session: AsyncSession, shoot_id: UUID, user_id: UUID
+) -> list[ScheduledCall]:
+    days = map_reduce(await list_entries(session, shoot_id), keyfunc=lambda entry: entry.date)
+    calls = [call for entries in days.values() if (call := find_member_call(entries, user_id))]
+    if not calls:
+        raise NoOwnCallError
+    return calls
 
 
 async def export_calendar(
     session: AsyncSession, shoot_id: UUID, user_id: UUID, language: Language
 ) -> bytes:
     shoot = await require_member(session, shoot_id, user_id)
-    entries = await list_entries(session, shoot_id)
-    return await run_cpu_bound(_render_calendar, shoot, entries, user_id, language)
+    calls = await require_member_calls(session, shoot_id, user_id)
+    call_dates = await list_call_dates(session, shoot_id)
+    return await run_cpu_bound(_render_calendar, shoot, user_id, calls, call_dates, language)

@@ -74,3 +74,12 @@ class NoOwnCallError(ApiError):
         en="You have no call on this shoot yet.",
         fr="Vous n’avez pas encore de convocation sur ce tournage.",
     )
+
+
+class CalendarLinkExpiredError(ApiError):
+    status_code = 410
+    code = "calendar_link_expired"
+    message = LocalizedText(
+        en="This link has expired. Export your calls again.",
+        fr="Ce lien a expiré. Exportez à nouveau vos convocations.",
+    )

@@ -86,3 +86,7 @@ class ScheduleEntryDetail(Schema):
         description="User ids. Null for everyone; empty if every chosen member has left."
     )
     version: int
+
+
+class CalendarLink(Schema):
+    url: str = Field(description="Works for a few minutes, without an access token.")

@@ -1,14 +1,17 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from crewlight.api.dependencies import CurrentUserId, DatabaseSession, RequestLanguage
 from crewlight.api.downloads import BINARY_RESPONSES, build_download_headers
+from crewlight.api.pages import PageContent, render_page
+from crewlight.core.errors import ApiError
 from crewlight.core.pagination import Page, PageParams
-from crewlight.schedule import queries, service
+from crewlight.schedule import calendar_links, queries, service
 from crewlight.schedule.calendar_export import export_calendar
 from crewlight.schedule.schemas import (
+    CalendarLink,
     ScheduleDayCopy,
     ScheduleEntryCreate,
     ScheduleEntryDetail,
@@ -26,16 +29,6 @@ async def list_schedule_entries(
     user_id: CurrentUserId,
 ) -> Page[ScheduleEntryDetail]:
     return await queries.list_entry_page(session, shoot_id, user_id, params)
-
-
-@router.get("/shoots/{shoot_id}/schedule/calendar", responses=BINARY_RESPONSES)
-async def download_calendar(
-    shoot_id: UUID, session: DatabaseSession, user_id: CurrentUserId, language: RequestLanguage
-) -> Response:
-    """Serve the caller's own calls as an iCalendar file."""
-    content = await export_calendar(session, shoot_id, user_id, language)
-    headers = build_download_headers("calls.ics")
-    return Response(content, media_type="text/calendar", headers=headers)
 
 
 @router.post("/shoots/{shoot_id}/schedule/copy-day", status_code=204)
@@ -66,3 +59,37 @@ async def delete_schedule_entry(
     entry_id: UUID, session: DatabaseSession, user_id: CurrentUserId
 ) -> None:
     await service.delete_entry(session, entry_id, user_id)
+
+
+def _build_calendar_response(content: bytes) -> Response:
+    return Response(
+        content, media_type="text/calendar", headers=build_download_headers("calls.ics")
+    )
+
+
+@router.get("/shoots/{shoot_id}/schedule/calendar", responses=BINARY_RESPONSES)
+async def download_calendar(
+    shoot_id: UUID, session: DatabaseSession, user_id: CurrentUserId, language: RequestLanguage
+) -> Response:
+    """Serve the caller's own calls as an iCalendar file."""
+    return _build_calendar_response(await export_calendar(session, shoot_id, user_id, language))
+
+
+@router.post("/shoots/{shoot_id}/schedule/calendar-links", status_code=201)
+async def create_calendar_link(
+    shoot_id: UUID, session: DatabaseSession, user_id: CurrentUserId, language: RequestLanguage
+) -> CalendarLink:
+    return await calendar_links.create_calendar_link(session, shoot_id, user_id, language)
+
+
+@router.get("/calendars/{token}", include_in_schema=False)
+async def download_linked_calendar(
+    token: str, request: Request, session: DatabaseSession, language: RequestLanguage
+) -> Response:
+    try:
+        claims = calendar_links.decode_calendar_token(token)
+        content = await export_calendar(session, claims.shoot_id, claims.user_id, claims.language)
+    except ApiError as error:
+        page = PageContent(title=error.text.translate(language), app_path="/")
+        return render_page(request, language, page, error.status_code)
+    return _build_calendar_response(content)
