@@ -1,4 +1,40 @@
-// TODO: not implemented.
-export function ScheduleEntryEditorScreen() {
-  return null;
+import { EntryForm } from '@/components/schedule/entry-form';
+import { QueryScreen } from '@/components/ui/query-screen';
+import { SkeletonRows } from '@/components/ui/skeleton';
+import { useCrew } from '@/hooks/crew/use-crew';
+import { useCreationId } from '@/hooks/forms/use-creation-id';
+import { useSchedule } from '@/hooks/schedule/use-schedule';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function ScheduleEntryEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'ScheduleEntryEditor'>) {
+  const { shootId, date, entryId } = route.params;
+  const newEntryId = useCreationId();
+  const scheduleQuery = useSchedule(shootId);
+  const crewQuery = useCrew(shootId);
+
+  const showSchedule = (entryDate: string) =>
+    navigation.popTo('Shoot', { shootId, tab: 'schedule', date: entryDate });
+
+  return (
+    <QueryScreen query={scheduleQuery} skeleton={<SkeletonRows />}>
+      {(entries) => (
+        <QueryScreen query={crewQuery} skeleton={<SkeletonRows />}>
+          {(crew) => (
+            <EntryForm
+              shootId={shootId}
+              entryId={entryId ?? newEntryId}
+              isNew={entryId === undefined}
+              date={date}
+              entries={entries}
+              crew={crew}
+              onDone={showSchedule}
+            />
+          )}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
 }

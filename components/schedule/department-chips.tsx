@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/chip';
+import type { CrewMember } from '@/lib/api/generated/api.schemas';
+import { joinDetails } from '@/lib/format/text';
+import { listDepartments } from '@/lib/schedule/audience';
+
+interface DepartmentChipsProps {
+  crew: CrewMember[];
+  memberIds: string[];
+  onChange: (memberIds: string[]) => void;
+}
+
+/** Each chip adds or removes all the members of a department. */
+export function DepartmentChips({ crew, memberIds, onChange }: DepartmentChipsProps) {
+  return (
+    <View className="-my-1 flex-row flex-wrap gap-x-2">
+      {listDepartments(crew).map(({ label, members }) => {
+        const departmentMemberIds = members.map(({ id }) => id);
+        const otherMemberIds = memberIds.filter((id) => !departmentMemberIds.includes(id));
+        const isSelected = departmentMemberIds.every((id) => memberIds.includes(id));
+        return (
+          <Chip
+            key={label}
+            role="checkbox"
+            label={joinDetails(label, String(members.length))}
+            isSelected={isSelected}
+            onPress={() =>
+              onChange(isSelected ? otherMemberIds : [...otherMemberIds, ...departmentMemberIds])
+            }
+          />
+        );
+      })}
+    </View>
+  );
+}
