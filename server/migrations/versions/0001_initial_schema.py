@@ -116,6 +116,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -125,10 +126,19 @@ def upgrade() -> None:
             name=op.f("fk_outbox_messages_account_id"),
             ondelete="CASCADE",
         ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["accounts.id"],
+            name=op.f("fk_outbox_messages_actor_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
     )
     op.create_index(
         op.f("ix_outbox_messages_account_id"), "outbox_messages", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_actor_id"), "outbox_messages", ["actor_id"], unique=False
     )
     op.create_index(
         op.f("ix_outbox_messages_next_attempt_at"),
@@ -1021,6 +1031,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_photo_file_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_actor_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_account_id"), table_name="outbox_messages")
     op.drop_table("outbox_messages")
     op.drop_table("mailed_codes")
