@@ -7,6 +7,8 @@ from tests.support.files import PDF_CONTENT, encode_image, post_file, upload_fil
 from tests.support.users import update_row
 
 NOISE_IMAGE = Image.effect_noise((128, 128), 64).convert("RGB")
+# Phones store a HEIC photo as a grid of tiles.
+TILED_HEIC = encode_image("HEIF", NOISE_IMAGE, tile_size=64)
 
 
 def build_pdf(size_bytes):
@@ -38,6 +40,7 @@ async def test_document_type_comes_from_content(user, content, expected_mime):
         pytest.param(encode_image("JPEG", NOISE_IMAGE)[:2000], "file_damaged", id="truncated_jpeg"),
         pytest.param(encode_image("PNG", NOISE_IMAGE)[:2000], "file_damaged", id="truncated_png"),
         pytest.param(encode_image("HEIF", NOISE_IMAGE)[:2000], "file_damaged", id="truncated_heic"),
+        pytest.param(TILED_HEIC[:-500], "file_damaged", id="truncated_tiled_heic"),
     ],
 )
 async def test_unusable_document_is_refused_with_its_cause(user, content, expected_code):
