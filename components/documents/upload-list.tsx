@@ -49,7 +49,7 @@ function UploadRow({ upload }: { upload: DocumentUpload }) {
           )}
         </View>
         <View className="-mr-2.5 flex-row">
-          {error && (error.status === 0 || error.status >= 500) && (
+          {error?.isTransient && (
             <Button
               isCompact
               variant="secondary"

@@ -1,9 +1,9 @@
-import { format } from 'date-fns';
 import * as z from 'zod/mini';
 
 import { DocumentCategory } from '@/lib/api/generated/api.schemas';
 import { limits } from '@/lib/api/generated/limits';
 import type { LocalFile } from '@/lib/device/local-file';
+import { formatDate } from '@/lib/format/dates';
 import { matchesSearch } from '@/lib/format/text';
 import { buildTextSchema } from '@/lib/forms/validation';
 import { i18n } from '@/lib/i18n/i18n';
@@ -25,9 +25,8 @@ export type UploadFormValues = z.infer<typeof uploadFormSchema>;
 
 /** The camera roll does not always report a name. */
 export function getUploadName({ name }: LocalFile): string {
-  return (
-    name ?? `${i18n.t('documents.categories.photo')} ${format(Date.now(), 'yyyy-MM-dd HH.mm.ss')}`
-  );
+  const timeText = formatDate(new Date().toISOString(), 'd MMM yyyy HH.mm.ss');
+  return name ?? `${i18n.t('documents.categories.photo')} ${timeText}`;
 }
 
 function suggestCategory({ name }: LocalFile): DocumentCategory {
