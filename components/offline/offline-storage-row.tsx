@@ -19,7 +19,7 @@ export function OfflineStorageRow() {
     requestConfirmation({
       title: t('offline.clear.title'),
       message: t('offline.clear.message'),
-      confirmLabel: t('common.clear'),
+      confirmLabel: t('offline.clear.confirm'),
       isDestructive: true,
       onConfirm: () => {
         deleteSavedFiles(fileStorage);

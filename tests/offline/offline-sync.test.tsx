@@ -113,7 +113,7 @@ test('Settings shows the size of the saved files and clears them', async () => {
   await screen.findByText('2 KB of 300 MB');
 
   await pressButton('Clear offline documents');
-  await pressButton('Clear');
+  await pressButton('Clear from this phone');
 
   expect(await screen.findByText('0 KB of 300 MB')).toBeOnTheScreen();
   expect(services.fileStorage.listFiles()).toEqual([]);
