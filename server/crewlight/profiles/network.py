@@ -62,7 +62,7 @@ def _build_network_user(
 async def search_users(
     session: AsyncSession, viewer_id: UUID, params: UserSearchParams
 ) -> Page[NetworkUser]:
-    """List other users by name. Values combine with OR inside a filter and AND between filters."""
+    """List other users by name or, for a text search, newest first."""
     statement = _select_visible_users(viewer_id).where(
         User.id != viewer_id, match_search_query(User.search_vector, params.q)
     )
@@ -74,12 +74,15 @@ async def search_users(
         statement = statement.where(is_followed_by(viewer_id, User.id))
     if params.scope is NetworkScope.WORKED_WITH:
         statement = statement.where(has_worked_with(viewer_id, User.id))
+    # In name order, the scan for "zoe" would read the whole index before its first match.
+    is_text_search = bool(params.q)
     return await fetch_page(
         session,
         statement,
         params,
-        sort_columns=[User.sort_name, User.id],
+        sort_columns=[User.created_at if is_text_search else User.sort_name, User.id],
         build_item=_build_network_user,
+        is_descending=is_text_search,
     )
 
 

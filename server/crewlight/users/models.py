@@ -12,6 +12,7 @@ class User(Base):
     __table_args__ = (
         Index(None, "search_vector", postgresql_using="gin"),
         Index(None, "trades", postgresql_using="gin"),
+        Index(None, "created_at", "id"),
         Index(None, "sort_name", "id"),
         Index(None, "region", "sort_name", "id"),
     )

@@ -53,6 +53,15 @@ async def test_punctuation_alone_filters_nothing(user, query):
     assert await search_names(user, q=query) == ["Inès Morvan"]
 
 
+async def test_text_search_is_paged_newest_first(app, user):
+    for name in ("Luc Petit", "Luc Aubry", "Luc Riou"):
+        await create_user(app, display_name=name)
+
+    cursor = (await user.get("/users", params={"q": "luc", "limit": 1})).json()["next_cursor"]
+
+    assert await search_names(user, q="luc", cursor=cursor) == ["Luc Aubry", "Luc Petit"]
+
+
 async def test_renamed_user_is_found_by_new_name(user, owner):
     await owner.patch("/users/me", json={"display_name": "Inès Le Goff"})
 
