@@ -1,4 +1,7 @@
-// TODO: not implemented.
+import { ProfileForm } from '@/components/profiles/profile-form';
+import { useStoredDraft } from '@/hooks/profiles/use-profile-form';
+
 export function ProfileEditorScreen() {
-  return null;
+  const storedDraft = useStoredDraft();
+  return storedDraft && <ProfileForm storedDraft={storedDraft} />;
 }

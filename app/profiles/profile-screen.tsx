@@ -1,4 +1,40 @@
-// TODO: not implemented.
-export function ProfileScreen() {
-  return null;
+import { FollowButton } from '@/components/network/follow-button';
+import { OwnProfileView } from '@/components/profiles/own-profile-view';
+import { ProfileMenu } from '@/components/profiles/profile-menu';
+import { ProfileSkeleton } from '@/components/profiles/profile-skeleton';
+import { PublicProfileSections } from '@/components/profiles/public-profile-sections';
+import { QueryScrollView } from '@/components/ui/query-scroll-view';
+import { ActionBar, Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
+import { useProfile } from '@/hooks/profiles/use-profile';
+import type { ScreenProps } from '@/lib/navigation/routes';
+
+export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
+  const { userId } = route.params;
+  const isOwnProfile = useOwnProfile().id === userId;
+  if (!isOwnProfile) return <PublicProfile userId={userId} />;
+  return (
+    <Screen>
+      <ScreenHeader />
+      <OwnProfileView />
+    </Screen>
+  );
+}
+
+function PublicProfile({ userId }: { userId: string }) {
+  const query = useProfile(userId);
+  return (
+    <Screen>
+      <ScreenHeader actions={query.data && <ProfileMenu user={query.data} />} />
+      <QueryScrollView query={query} skeleton={<ProfileSkeleton />}>
+        {(profile) => <PublicProfileSections profile={profile} />}
+      </QueryScrollView>
+      {query.data && (
+        <ActionBar>
+          <FollowButton user={query.data} />
+        </ActionBar>
+      )}
+    </Screen>
+  );
 }

@@ -21,8 +21,8 @@ async function findOwnProfile(): Promise<OwnProfile | null> {
 }
 
 /** Its data is null until Profile setup is done. */
-export function useOwnProfileQuery(): UseQueryResult<OwnProfile | null> {
-  return useQuery({ queryKey: queryKeys.ownProfile, queryFn: findOwnProfile });
+export function useOwnProfileQuery({ subscribed = true } = {}): UseQueryResult<OwnProfile | null> {
+  return useQuery({ queryKey: queryKeys.ownProfile, queryFn: findOwnProfile, subscribed });
 }
 
 /** The signed-in user, for screens of the main navigator. */

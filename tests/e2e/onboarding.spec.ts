@@ -18,7 +18,7 @@ test('newcomer registers, sets up a profile and lands on Listings', async ({ ope
   await page.getByRole('searchbox').fill('chef électro');
   await page.getByRole('checkbox', { name: 'Gaffer' }).click();
   await clickButton(page, 'Done');
-  await clickButton(page, 'Save and see listings');
+  await clickButton(page, 'Save and continue');
 
   await expect(page.getByRole('tab', { name: 'Listings', selected: true })).toBeVisible();
 });

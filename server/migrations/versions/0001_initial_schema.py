@@ -168,6 +168,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(op.f("ix_users_photo_file_id"), "users", ["photo_file_id"], unique=False)
     op.create_index(
         op.f("ix_users_region_sort_name_id"), "users", ["region", "sort_name", "id"], unique=False
@@ -1029,6 +1030,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_search_vector"), table_name="users", postgresql_using="gin")
     op.drop_index(op.f("ix_users_region_sort_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_photo_file_id"), table_name="users")
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_actor_id"), table_name="outbox_messages")

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+
+export function WorkedWithBadge() {
+  const { t } = useTranslation();
+  return <Badge tone="success" icon="people" label={t('network.workedWithYou')} />;
+}
