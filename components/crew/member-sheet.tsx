@@ -39,51 +39,53 @@ export function MemberSheet({ shoot, member, onOpenProfile, onClose }: MemberShe
     });
   }
 
+  // One sheet at a time, because two modal siblings hide each other from a screen reader.
+  if (isRoleSheetOpen) {
+    return (
+      <RoleSheet
+        role={member.trade ?? member.role_label}
+        onChange={(role) => update.mutate({ role_label: role })}
+        onClose={() => setIsRoleSheetOpen(false)}
+      />
+    );
+  }
+
   return (
-    <>
-      <Sheet title={member.display_name} subtitle={member.department_label} onClose={onClose}>
-        <RowGroup>
-          <ListRow
-            leading={<Avatar user={member} />}
-            title={t('crew.member.viewProfile')}
-            onPress={() => {
-              onClose();
-              onOpenProfile();
-            }}
-          />
-          <ListRow
-            leading={<IconTile icon="briefcase-outline" />}
-            title={t('crew.member.changeRole')}
-            subtitle={member.role_label}
-            onPress={() => setIsRoleSheetOpen(true)}
-          />
-          {!member.is_owner && (
-            <SwitchRow
-              leading={<IconTile icon="create-outline" tone="info" />}
-              title={t('crew.canEdit')}
-              subtitle={t('crew.member.canEditHint')}
-              value={pendingChanges.is_editor ?? member.is_editor}
-              onChange={(isEditor) => update.mutate({ is_editor: isEditor })}
-            />
-          )}
-        </RowGroup>
+    <Sheet title={member.display_name} subtitle={member.department_label} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          leading={<Avatar user={member} />}
+          title={t('crew.member.viewProfile')}
+          onPress={() => {
+            onClose();
+            onOpenProfile();
+          }}
+        />
+        <ListRow
+          leading={<IconTile icon="briefcase-outline" />}
+          title={t('crew.member.changeRole')}
+          subtitle={member.role_label}
+          onPress={() => setIsRoleSheetOpen(true)}
+        />
         {!member.is_owner && (
-          <Button
-            variant="destructive"
-            icon="person-remove-outline"
-            label={t('crew.remove.action')}
-            isLoading={removal.isPending}
-            onPress={confirmRemoval}
+          <SwitchRow
+            leading={<IconTile icon="create-outline" tone="info" />}
+            title={t('crew.canEdit')}
+            subtitle={t('crew.member.canEditHint')}
+            value={pendingChanges.is_editor ?? member.is_editor}
+            onChange={(isEditor) => update.mutate({ is_editor: isEditor })}
           />
         )}
-      </Sheet>
-      {isRoleSheetOpen && (
-        <RoleSheet
-          role={member.trade ?? member.role_label}
-          onChange={(role) => update.mutate({ role_label: role })}
-          onClose={() => setIsRoleSheetOpen(false)}
+      </RowGroup>
+      {!member.is_owner && (
+        <Button
+          variant="destructive"
+          icon="person-remove-outline"
+          label={t('crew.remove.action')}
+          isLoading={removal.isPending}
+          onPress={confirmRemoval}
         />
       )}
-    </>
+    </Sheet>
   );
 }
