@@ -6,7 +6,7 @@ import { getToday, serializeWallClock } from '@/lib/format/wall-clock';
 import { i18n } from '@/lib/i18n/i18n';
 
 export function formatSlotTime(slot: CallSlot): string {
-  return slot.is_next_day ? `${slot.call_time}\u00a0+1` : slot.call_time;
+  return slot.is_next_day ? `${slot.call_time}\u00a0${i18n.t('schedule.nextDay')}` : slot.call_time;
 }
 
 export function formatSlot(slot: CallSlot): string {
