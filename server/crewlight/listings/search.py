@@ -5,12 +5,14 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, and_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import Application
+from crewlight.catalog.service import TRADES
 from crewlight.core.i18n import Language
 from crewlight.core.pagination import Page, fetch_page
 from crewlight.core.search import match_search_query
 from crewlight.files.schemas import build_thumbnail_url
 from crewlight.listings.models import Listing
 from crewlight.listings.schemas import ListingsParams, ListingSort, ListingSummary
+from crewlight.listings.service import build_sort_key
 from crewlight.matching.schemas import MatchPreferences
 from crewlight.matching.service import get_match_prefs
 from crewlight.moderation.predicates import has_no_block
@@ -30,6 +32,7 @@ SUMMARY_COLUMNS = (
     Listing.location_city,
     Listing.region,
 )
+TRADE_SORT_KEYS = {Language.EN: Listing.trade_sort_key_en, Language.FR: Listing.trade_sort_key_fr}
 
 
 def _match_prefs(prefs: MatchPreferences) -> ColumnElement[bool]:
@@ -40,10 +43,14 @@ def _match_prefs(prefs: MatchPreferences) -> ColumnElement[bool]:
     )
 
 
-def _build_filters(params: ListingsParams) -> Iterator[ColumnElement[bool]]:
+def _build_filters(params: ListingsParams, language: Language) -> Iterator[ColumnElement[bool]]:
     yield match_search_query(Listing.search_vector, params.q)
     if params.trade:
         yield Listing.trade.in_(params.trade)
+    if params.trade and params.sort is ListingSort.TRADE:
+        # Redundant, but it lets the scan of the sort index skip every other trade.
+        labels = [TRADES[trade].label.translate(language) for trade in params.trade]
+        yield TRADE_SORT_KEYS[language].in_([build_sort_key(label) for label in labels])
     if params.region:
         yield Listing.region.in_(params.region)
     if params.genre:
@@ -65,10 +72,8 @@ def _get_sort_columns(sort: ListingSort, language: Language) -> list[SQLColumnEx
             return [Listing.listed_at]
         case ListingSort.START_DATE:
             return [Listing.start_date]
-        case ListingSort.TRADE if language is Language.FR:
-            return [Listing.trade_sort_key_fr, Listing.start_date]
         case ListingSort.TRADE:
-            return [Listing.trade_sort_key_en, Listing.start_date]
+            return [TRADE_SORT_KEYS[language], Listing.start_date]
         case ListingSort.CITY:
             return [Listing.city_sort_key, Listing.start_date]
         case ListingSort.SHOOT_TITLE:
@@ -93,7 +98,7 @@ async def search_listings(
         Listing.owner_id != user_id,
         has_no_block(user_id, Listing.owner_id),
         is_match if params.matches_only else true(),
-        *_build_filters(params),
+        *_build_filters(params, language),
     )
     field_names = [column.key for column in columns]
 

@@ -37,7 +37,7 @@ SOURCE_COLUMNS = (
 SOURCE_HASH = func.md5(cast(func.row(*SOURCE_COLUMNS), Text))
 
 
-def _build_sort_key(text: str) -> str:
+def build_sort_key(text: str) -> str:
     return normalize_search_text(text)[:MAX_SORT_KEY_LENGTH]
 
 
@@ -54,10 +54,10 @@ def _build_listing_values(source: RowMapping) -> dict[str, object]:
     trade = TRADES[source["trade"]]
     shoot_title, city = source["shoot_title"], source["location_city"]
     return values | {
-        "trade_sort_key_en": _build_sort_key(trade.label.en),
-        "trade_sort_key_fr": _build_sort_key(trade.label.fr),
-        "city_sort_key": _build_sort_key(city),
-        "shoot_title_sort_key": _build_sort_key(shoot_title),
+        "trade_sort_key_en": build_sort_key(trade.label.en),
+        "trade_sort_key_fr": build_sort_key(trade.label.fr),
+        "city_sort_key": build_sort_key(city),
+        "shoot_title_sort_key": build_sort_key(shoot_title),
         "rate_group": _get_rate_group(source["day_rate"], source["currency"]),
         "negated_day_rate": -(source["day_rate"] or 0),
         "search_vector": build_search_vector(

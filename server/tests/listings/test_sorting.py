@@ -100,6 +100,16 @@ async def test_trade_sort_follows_labels_of_reader(owner, user, language, expect
     assert await fetch_sorted_titles(user, "trade") == expected_titles
 
 
+async def test_trade_sort_combines_with_trade_filter(owner, user):
+    for trade in ["electrician", "gaffer", "director"]:
+        await create_listing(owner, trade, trade=trade)
+    user.headers["Accept-Language"] = "fr"
+
+    titles = await search_titles(user, sort="trade", trade=["director", "electrician"])
+
+    assert titles == ["electrician", "director"]
+
+
 async def test_rate_sort_orders_currencies_then_unpaid_then_blank(owner, user):
     await create_listing(owner, "Blank")
     await create_listing(owner, "EUR 90", day_rate="90")
