@@ -44,7 +44,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
           <View className="flex-row flex-wrap gap-1">
             <Badge label={t(`common.genres.${listing.genre}`)} />
             {listing.kind === 'casting' && (
-              <Badge tone="info" label={t('listings.kinds.casting')} />
+              <Badge tone="info" label={t('positions.kinds.casting')} />
             )}
             {listing.is_match && (
               <Badge tone="accent" icon="sparkles" label={t('listings.card.match')} />

@@ -20,7 +20,7 @@ export function ListingHeader({ listing, detail }: ListingContent) {
       }}
       overline={joinDetails(
         t(`common.genres.${listing.genre}`),
-        t(`listings.kinds.${listing.kind}`),
+        t(`positions.kinds.${listing.kind}`),
       )}
       title={listing.title}
       subtitle={listing.shoot_title}
