@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,7 +20,7 @@ interface DayStripProps {
 export function DayStrip({ shoot, entries, selectedDate, onSelect }: DayStripProps) {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<string>>(null);
-  const [isMeasured, setIsMeasured] = useState(false);
+  const isLoadedRef = useRef(false);
   const hasEmptyDays = canEditShootContent(shoot) || entries.length === 0;
   const shootDates = useMemo(
     () => (hasEmptyDays ? listShootDates(shoot) : []),
@@ -29,17 +29,21 @@ export function DayStrip({ shoot, entries, selectedDate, onSelect }: DayStripPro
   const plannedDates = new Set(entries.map((entry) => entry.date));
   const dates = [...new Set([...shootDates, ...plannedDates, selectedDate])].sort();
   const selectedIndex = dates.indexOf(selectedDate);
-  const [initialIndex] = useState(selectedIndex);
   const today = getToday(shoot.time_zone);
 
+  function showSelectedDate(): void {
+    isLoadedRef.current = true;
+    void listRef.current?.scrollToIndex({ index: selectedIndex, viewPosition: 0.5 });
+  }
+
   useEffect(() => {
-    if (!isMeasured) return;
+    if (!isLoadedRef.current) return;
     void listRef.current?.scrollToIndex({
       index: selectedIndex,
       viewPosition: 0.5,
-      animated: selectedIndex !== initialIndex,
+      animated: true,
     });
-  }, [isMeasured, selectedIndex, initialIndex]);
+  }, [selectedIndex]);
 
   return (
     <View role="radiogroup" aria-label={t('schedule.days')} className="pb-1 pt-3">
@@ -57,7 +61,7 @@ export function DayStrip({ shoot, entries, selectedDate, onSelect }: DayStripPro
             onPress={() => onSelect(date)}
           />
         )}
-        onLoad={() => setIsMeasured(true)}
+        onLoad={showSelectedDate}
         maintainVisibleContentPosition={{ disabled: true }}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: 12 }}
