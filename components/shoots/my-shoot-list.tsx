@@ -10,14 +10,16 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { SectionedRow } from '@/components/ui/sectioned-row';
 import { SkeletonRows } from '@/components/ui/skeleton';
+import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import { useMyShoots } from '@/hooks/shoots/use-shoots';
 import type { MyShoot } from '@/lib/api/generated/api.schemas';
+import { queryKeys } from '@/lib/query/query-keys';
 import { isShootActive } from '@/lib/shoots/permissions';
 
 export function MyShootList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useMyShoots();
+  const query = useCombinedRefetch(useMyShoots(), [queryKeys.myShoots, queryKeys.myCalls]);
   const getSectionTitle = (shoot: MyShoot) =>
     isShootActive(shoot) ? t('shoots.list.current') : t(`shoots.statuses.${shoot.status}`);
 

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { CallOverview } from '@/components/calls/call-overview';
 import { ShootAbout } from '@/components/shoots/shoot-about';
 import { ShootScrollView } from '@/components/shoots/shoot-scroll-view';
+import { ShootStats } from '@/components/shoots/shoot-stats';
+import { ShootTaskList } from '@/components/shoots/shoot-task-list';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { ActionBar } from '@/components/ui/screen';
-import { Stat } from '@/components/ui/stat';
 import { useShootTransition } from '@/hooks/shoots/use-shoot-transition';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { canManageShoot } from '@/lib/shoots/permissions';
@@ -21,7 +20,6 @@ const STATUS_NOTICES = {
 
 export function OverviewTab({ shoot }: { shoot: ShootDetail }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const draftTransition = shoot.has_ended ? 'wrap' : 'publish';
   const { requestTransition, isPending } = useShootTransition(shoot, draftTransition);
 
@@ -35,13 +33,8 @@ export function OverviewTab({ shoot }: { shoot: ShootDetail }) {
           />
         )}
         <CallOverview shoot={shoot} />
-        <Card className="flex-row">
-          <Stat
-            count={shoot.member_count}
-            label={t('shoots.tabs.crew')}
-            onPress={() => navigation.navigate('Shoot', { shootId: shoot.id, tab: 'crew' })}
-          />
-        </Card>
+        <ShootStats shoot={shoot} />
+        <ShootTaskList shoot={shoot} />
         <ShootAbout shoot={shoot} />
       </ShootScrollView>
       {shoot.status === 'draft' && canManageShoot(shoot) && (

@@ -30,7 +30,10 @@ async def receive_close_code(socket):
 
 async def join_room(socket, shoot):
     await socket.send(json.dumps({"action": "join", "shoot_id": shoot["id"]}))
-    return await receive_message(socket)
+    # An event committed just before the socket opened can still precede the reply.
+    while not (message := await receive_message(socket))["type"].startswith("room."):
+        continue
+    return message
 
 
 @asynccontextmanager
