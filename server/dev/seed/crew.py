@@ -6,7 +6,7 @@ ROLE_OVERRIDES = {
     ("last_keeper", "mina"): "actor",
     ("last_keeper", "paul"): "drone_operator",
     ("harbour_lights", "gael"): "Boat skipper",
-    ("neon_hours", "maelle"): "electrician",
+    ("harbour_lights", "lou"): "videographer",
     ("paper_boats", "maelle"): "electrician",
 }
 EDITORS = [("last_keeper", "tom"), ("harbour_lights", "fatou")]
