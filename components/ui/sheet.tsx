@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useIsTopmostSheet } from '@/hooks/navigation/use-is-topmost-sheet';
 import { confirmDiscard } from '@/lib/feedback/confirmation-store';
 
 const TALL_SNAP_POINTS = ['92%'];
@@ -42,6 +43,7 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isTopmost = useIsTopmostSheet();
 
   const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose) : onClose());
   // The backdrop remounts if its component changes, so it reads the handler through a ref.
@@ -106,7 +108,8 @@ export function Sheet({
   return (
     <Portal>
       <Animated.View
-        accessibilityViewIsModal
+        // Two modal siblings would hide each other from VoiceOver.
+        accessibilityViewIsModal={isTopmost}
         exiting={FadeOut.duration(150)}
         style={StyleSheet.absoluteFill}
       >

@@ -4,7 +4,7 @@ from datetime import date
 from enum import StrEnum
 
 from babel import negotiate_locale
-from babel.dates import format_date
+from babel.dates import format_date, format_interval
 
 
 class Language(StrEnum):
@@ -40,6 +40,14 @@ def build_localized_text(render: Callable[[Language], str]) -> LocalizedText:
 
 def localize_date(value: date, pattern: str = "EEE d MMM") -> LocalizedText:
     return build_localized_text(lambda language: format_date(value, pattern, locale=language))
+
+
+def localize_date_range(start_date: date, end_date: date) -> LocalizedText:
+    # Babel's "en" is American English, which puts the month first.
+    return LocalizedText(
+        en=format_interval(start_date, end_date, "yMMMd", locale="en_GB"),
+        fr=format_interval(start_date, end_date, "yMMMd", locale="fr"),
+    )
 
 
 def negotiate_language(accept_language: str) -> Language:
