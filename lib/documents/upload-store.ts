@@ -90,7 +90,8 @@ export function addUpload(request: UploadRequest): void {
     controller: new AbortController(),
   };
   useUploadStore.setState(({ uploads }) => ({ uploads: [...uploads, upload] }));
-  if (!error) enqueueUpload(upload);
+  if (error) upload.onError();
+  else enqueueUpload(upload);
 }
 
 subscribeToSessionEnd(() => useUploadStore.getState().uploads.forEach(removeUpload));

@@ -9,10 +9,14 @@ export function buildDocumentKey(shootDocument: ShootDocument, variant: FileVari
   return [shootDocument.shoot_id, shootDocument.id, variant].join(SEPARATOR);
 }
 
+export function isExportKey(key: string): boolean {
+  return key.startsWith(EXPORT_PREFIX);
+}
+
 /** Null for the key of an export. */
 export function parseDocumentKey(key: string): { shootId: string; documentId: string } | null {
   const [shootId = '', documentId = ''] = key.split(SEPARATOR);
-  return key.startsWith(EXPORT_PREFIX) ? null : { shootId, documentId };
+  return isExportKey(key) ? null : { shootId, documentId };
 }
 
 /** An export is generated for each request, so its key is never reused. */

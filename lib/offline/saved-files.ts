@@ -4,6 +4,7 @@ import { createClientError } from '@/lib/api/api-error';
 import type { FileStorage } from '@/lib/device/file-storage';
 import type { SavedFile } from '@/lib/device/saved-file';
 import { downloadFile, type DownloadServices, type ServerFile } from '@/lib/files/download-file';
+import { isExportKey } from '@/lib/offline/file-keys';
 import { selectEvictedKeys } from '@/lib/offline/storage-quota';
 import { useSessionStore } from '@/lib/session/session-store';
 
@@ -79,6 +80,8 @@ export function saveFile(services: DownloadServices, request: SaveRequest): Prom
 /** Loads the index, and deletes every file at sign-out and at a launch without a session. */
 export function connectSavedFiles(fileStorage: FileStorage): () => void {
   setSavedFiles(fileStorage.listFiles());
+  // An export is not deleted when its share sheet closes, because the other app may still read it.
+  deleteSavedFiles(fileStorage, isExportKey);
   return useSessionStore.subscribe(({ status }) => {
     if (status === 'signedOut') deleteSavedFiles(fileStorage);
   });

@@ -1,5 +1,6 @@
 import { setApiBaseUrl } from '@/lib/api/client';
 import { DownloadStatusError } from '@/lib/device/saved-file';
+import { createExportKey } from '@/lib/offline/file-keys';
 import { connectSavedFiles, saveFile } from '@/lib/offline/saved-files';
 import { endSession, storeTokens } from '@/lib/session/session-store';
 import { TOKENS } from '@/tests/support/fixtures/auth';
@@ -77,5 +78,14 @@ test('download that finishes after sign-out is not kept', async () => {
   endSession();
 
   await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+  expect(fileStorage.listFiles()).toEqual([]);
+});
+
+test('export is deleted at the next launch', async () => {
+  await savePermit({ key: createExportKey() });
+  disconnect();
+
+  disconnect = connectSavedFiles(fileStorage);
+
   expect(fileStorage.listFiles()).toEqual([]);
 });
