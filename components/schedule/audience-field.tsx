@@ -2,8 +2,8 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DepartmentChips } from '@/components/schedule/department-chips';
+import { MemberPicker } from '@/components/schedule/member-picker';
 import { Field } from '@/components/ui/form/field';
-import { OptionField } from '@/components/ui/form/option-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
 import type { EntryFormValues } from '@/lib/schedule/entry-form';
@@ -15,17 +15,14 @@ interface AudienceFieldProps {
 
 export function AudienceField({ control, crew }: AudienceFieldProps) {
   const { t } = useTranslation();
-  const { value: memberIds, onChange } = useController({ control, name: 'member_ids' }).field;
-  const memberOptions = crew.map((member) => ({
-    value: member.id,
-    label: member.display_name,
-    section: member.department_label,
-    keywords: `${member.role_label} ${member.department_label}`,
-  }));
+  const {
+    field: { value: memberIds, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'member_ids' });
 
   return (
     <>
-      <Field label={t('schedule.editor.audience')}>
+      <Field label={t('schedule.editor.audience')} error={error?.message}>
         <SegmentedControl
           options={[
             { value: 'everyone', label: t('schedule.audience.everyone') },
@@ -40,12 +37,7 @@ export function AudienceField({ control, crew }: AudienceFieldProps) {
           <Field label={t('schedule.editor.departments')}>
             <DepartmentChips crew={crew} memberIds={memberIds} onChange={onChange} />
           </Field>
-          <OptionField
-            control={control}
-            name="member_ids"
-            label={t('schedule.editor.members')}
-            options={memberOptions}
-          />
+          <MemberPicker crew={crew} memberIds={memberIds} onChange={onChange} />
         </>
       )}
     </>

@@ -19,10 +19,18 @@ interface DayButtonProps {
   isSelected: boolean;
   isToday: boolean;
   hasEntries: boolean;
+  hasMonthLabel: boolean;
   onPress: () => void;
 }
 
-export function DayButton({ date, isSelected, isToday, hasEntries, onPress }: DayButtonProps) {
+export function DayButton({
+  date,
+  isSelected,
+  isToday,
+  hasEntries,
+  hasMonthLabel,
+  onPress,
+}: DayButtonProps) {
   const { t } = useTranslation();
   const unselectedVariant = hasEntries ? VARIANTS.planned : VARIANTS.empty;
   const { className, color } = isSelected ? VARIANTS.selected : unselectedVariant;
@@ -36,7 +44,7 @@ export function DayButton({ date, isSelected, isToday, hasEntries, onPress }: Da
         onPress();
       }}
       className={mergeClassNames(
-        'mx-1 min-w-[54px] items-center rounded-control border px-1.5 py-2 active:opacity-70',
+        'mx-1 min-w-[50px] items-center rounded-control border px-1.5 py-2 active:opacity-70',
         className,
       )}
     >
@@ -49,6 +57,11 @@ export function DayButton({ date, isSelected, isToday, hasEntries, onPress }: Da
       <Text variant={hasEntries ? 'heading' : 'body'} color={color} className="text-heading">
         {formatDate(date, 'd')}
       </Text>
+      {hasMonthLabel && (
+        <Text variant="small" color={color}>
+          {formatDate(date, 'MMM')}
+        </Text>
+      )}
     </Pressable>
   );
 }

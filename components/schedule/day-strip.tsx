@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { isSameMonth, parseISO } from 'date-fns';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -29,6 +30,7 @@ export function DayStrip({ shoot, entries, selectedDate, onSelect }: DayStripPro
   const plannedDates = new Set(entries.map((entry) => entry.date));
   const dates = [...new Set([...shootDates, ...plannedDates, selectedDate])].sort();
   const selectedIndex = dates.indexOf(selectedDate);
+  const spansMonths = dates.some((date) => !isSameMonth(parseISO(date), parseISO(selectedDate)));
   const today = getToday(shoot.time_zone);
 
   function showSelectedDate(): void {
@@ -58,6 +60,7 @@ export function DayStrip({ shoot, entries, selectedDate, onSelect }: DayStripPro
             isSelected={date === selectedDate}
             isToday={date === today}
             hasEntries={plannedDates.has(date)}
+            hasMonthLabel={spansMonths}
             onPress={() => onSelect(date)}
           />
         )}

@@ -1,18 +1,12 @@
 import { View } from 'react-native';
 
+import type { MemberSelectionProps } from '@/components/schedule/member-picker';
 import { Chip } from '@/components/ui/chip';
-import type { CrewMember } from '@/lib/api/generated/api.schemas';
 import { joinDetails } from '@/lib/format/text';
 import { listDepartments } from '@/lib/schedule/audience';
 
-interface DepartmentChipsProps {
-  crew: CrewMember[];
-  memberIds: string[];
-  onChange: (memberIds: string[]) => void;
-}
-
 /** Each chip adds or removes all the members of a department. */
-export function DepartmentChips({ crew, memberIds, onChange }: DepartmentChipsProps) {
+export function DepartmentChips({ crew, memberIds, onChange }: MemberSelectionProps) {
   return (
     <View className="-my-1 flex-row flex-wrap gap-x-2">
       {listDepartments(crew).map(({ label, members }) => {

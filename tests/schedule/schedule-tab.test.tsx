@@ -12,6 +12,10 @@ const ENTRIES = [
 ];
 const COPY_PATH = '/shoots/shoot-1/schedule/copy-day';
 
+beforeEach(() => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+});
+
 test('link with a date opens that day', async () => {
   await openSchedule(ENTRIES, {}, '2090-03-11');
 
