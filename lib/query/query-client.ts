@@ -27,7 +27,19 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+async function invalidateKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  // An invalidation does not restart a first load, whose response can predate the change.
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({
+    predicate: (query) => firstLoads.includes(query) && query.state.data !== undefined,
+  });
+}
+
 /** Marks the queries under `keys` stale, and resolves when those on screen have refetched. */
 export async function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]): Promise<void> {
-  await Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all(keys.map((queryKey) => invalidateKey(queryClient, queryKey)));
 }
