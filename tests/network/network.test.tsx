@@ -12,10 +12,15 @@ import {
 } from '@/tests/support/mock-server';
 import { renderApp, setOnline } from '@/tests/support/render-app';
 
+async function expectFollowerCount(expectedCount: number) {
+  const button = await screen.findByRole('button', { name: 'Followers' });
+  await waitFor(() => expect(button).toHaveTextContent(`${expectedCount}Followers`));
+}
+
 async function openProfile() {
   mockRoute('get', '/users/user-ines', buildProfile({ follower_count: 7 }));
   await renderApp('/profile/user-ines');
-  await screen.findByRole('button', { name: '7 Followers' });
+  await expectFollowerCount(7);
 }
 
 /** Leaves the follow request pending, and returns a function that makes it fail. */
@@ -32,7 +37,7 @@ test('Follow raises the count before the server answers', async () => {
 
   await pressButton('Follow');
 
-  expect(await screen.findByRole('button', { name: '8 Followers' })).toBeOnTheScreen();
+  await expectFollowerCount(8);
 });
 
 test('failed Follow restores the count even if the refetch fails too', async () => {
@@ -40,11 +45,11 @@ test('failed Follow restores the count even if the refetch fails too', async () 
   await openProfile();
   mockRefusal('get', '/users/user-ines', 503);
   await pressButton('Follow');
-  await screen.findByRole('button', { name: '8 Followers' });
+  await expectFollowerCount(8);
 
   failRequest();
 
-  expect(await screen.findByRole('button', { name: '7 Followers' })).toBeOnTheScreen();
+  await expectFollowerCount(7);
 });
 
 test('offline Follow shows a toast and keeps the count', async () => {
@@ -54,7 +59,7 @@ test('offline Follow shows a toast and keeps the count', async () => {
   await pressButton('Follow');
 
   await screen.findByText("You're offline. Reconnect and try again.");
-  expect(screen.getByRole('button', { name: '7 Followers' })).toBeOnTheScreen();
+  await expectFollowerCount(7);
 });
 
 test('Follow on a card changes its button before the server answers', async () => {
@@ -75,7 +80,7 @@ test('follower count opens the list of followers', async () => {
   );
   await openProfile();
 
-  await pressButton('7 Followers');
+  await pressButton('Followers');
 
   expect(await screen.findByText('Luc Petit')).toBeOnTheScreen();
 });

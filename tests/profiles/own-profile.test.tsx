@@ -1,4 +1,4 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import {
@@ -61,7 +61,7 @@ test('draft that could not be saved offline survives a restart', async () => {
   await pressButton('Save');
   await screen.findByText("You're offline. Reconnect and try again.");
 
-  cleanup();
+  await screen.unmountAsync();
   await renderApp('/profile');
   await pressButton('Edit');
 
