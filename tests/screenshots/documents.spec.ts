@@ -34,7 +34,9 @@ test('photos', async ({ openApp, t }) => {
   await captureScreen(page, 'documents/photos');
   await tiles.nth(1).click();
   const viewer = page.getByRole('dialog', { name: t('documents.viewer.title') });
-  const photo = viewer.getByRole('img', { name: await tiles.nth(1).getAttribute('aria-label') });
+  const photoName = await tiles.nth(1).getAttribute('aria-label');
+  // The thumbnail stays in the DOM while the preview replaces it.
+  const photo = viewer.getByRole('img', { name: photoName }).last();
   await expect(photo).toBeInViewport();
   await captureScreen(page, 'documents/viewer');
   await viewer.dblclick();
