@@ -3,5 +3,13 @@ import { TextInput } from 'react-native';
 // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
-// Fields draw their own focus border.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
+// Fields draw their own focus border, and the switch takes the size that it has on a phone.
+const STYLES = `
+  input, textarea { outline: none }
+  div:has(> [role=switch]) { width: 50px !important; height: 30px !important }
+  div:has(> [role=switch]) > div:first-child { height: 100%; border-radius: 15px !important }
+  div:has(+ [role=switch]) { width: 26px !important; height: 26px !important; margin: 2px !important; left: 0 !important; background: white !important }
+  div:has(+ [role=switch]:checked) { left: 20px !important }
+`;
+
+document.head.insertAdjacentHTML('beforeend', `<style>${STYLES}</style>`);

@@ -11,6 +11,7 @@ from dev.seed.context import SeedContext
 from dev.seed.crew import seed_crew
 from dev.seed.documents import seed_documents
 from dev.seed.hiring import seed_hiring
+from dev.seed.notifications import backdate_notifications
 from dev.seed.profiles import seed_profiles
 from dev.seed.schedule import seed_schedule
 from dev.seed.shoots import seed_shoots, wrap_past_shoots
@@ -27,6 +28,7 @@ SEED_STEPS = [
     seed_calls,
     seed_documents,
     wrap_past_shoots,
+    backdate_notifications,
 ]
 
 
