@@ -27,7 +27,7 @@ export type StackParamList = {
   ScheduleEntryEditor: { shootId: string; date: string; entryId?: string };
   CallRoster: { shootId: string; date: string };
   Profile: { userId: string };
-  ProfileEditor: undefined;
+  ProfileEditor: { isReelFocused?: boolean } | undefined;
   GalleryEditor: undefined;
   ProjectEditor: { projectId?: string };
   FollowList: { userId: string; relation: 'followers' | 'following' };
