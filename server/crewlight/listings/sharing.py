@@ -3,11 +3,10 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from babel.dates import format_interval
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewlight.core.i18n import Language, LocalizedText
+from crewlight.core.i18n import Language, LocalizedText, localize_date_range
 from crewlight.core.links import build_listing_path
 from crewlight.listings.predicates import has_public_listing
 from crewlight.matching.alerts import describe_day_rate
@@ -47,7 +46,7 @@ async def find_listing_preview(
     if row is None:
         return None
     position, shoot, is_listed_now = row
-    dates = format_interval(shoot.start_date, shoot.end_date, "yMMMd", locale=language)
+    dates = localize_date_range(shoot.start_date, shoot.end_date).translate(language)
     return ListingPreview(
         overline=shoot.title,
         title=position.title,
