@@ -15,7 +15,7 @@ import { WELCOME_ILLUSTRATION } from '@/constants/covers';
 import { PALETTES } from '@/constants/theme';
 
 const { background } = PALETTES.dark;
-const SCRIM_COLORS = [`${background}40`, `${background}00`, `${background}B3`, background] as const;
+const SCRIM_COLORS = [`${background}00`, `${background}B3`, background] as const;
 
 interface AuthLayoutProps {
   title: string;
@@ -32,21 +32,13 @@ export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLay
     <ThemeScope scheme="dark" className="flex-1 bg-background">
       <StatusBar style="light" />
       <FormScrollView>
-        <View
-          className="-mx-4 -mt-1 grow justify-between gap-16 px-4"
-          style={{ paddingTop: insets.top + 8 }}
-        >
+        <View className="-mx-4 -mt-1 grow justify-between" style={{ paddingTop: insets.top + 8 }}>
           <Image
             accessibilityLabel=""
             source={WELCOME_ILLUSTRATION}
             style={StyleSheet.absoluteFill}
           />
-          <LinearGradient
-            colors={SCRIM_COLORS}
-            locations={[0, 0.4, 0.78, 1]}
-            style={StyleSheet.absoluteFill}
-          />
-          <View className="min-h-11 flex-row items-center gap-2">
+          <View className="min-h-11 flex-row items-center gap-2 px-4">
             {hasBackButton ? (
               <BackButton variant="overlay" />
             ) : (
@@ -54,7 +46,8 @@ export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLay
             )}
             <Text variant="heading">{t('common.appName')}</Text>
           </View>
-          <View className="gap-1.5">
+          <View className="gap-1.5 px-4 pt-20">
+            <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
             <Text role="heading" variant="display" className="text-[34px]/[38px]">
               {title}
             </Text>
