@@ -11,7 +11,6 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { usePositions } from '@/hooks/positions/use-positions';
 import type { ShootDetail, ShootPosition } from '@/lib/api/generated/api.schemas';
-import { formatDate } from '@/lib/format/dates';
 import { formatDayRate } from '@/lib/format/money';
 import { joinDetails } from '@/lib/format/text';
 
@@ -53,7 +52,6 @@ function PublicPositionRow({ position }: { position: ShootPosition }) {
       subtitle={joinDetails(
         position.kind === 'casting' && t('positions.kinds.casting'),
         formatDayRate(position),
-        t('positions.availableFrom', { date: formatDate(position.available_from, 'd MMM') }),
       )}
       onPress={() => navigation.dispatch(StackActions.push('Listing', { positionId: position.id }))}
     />

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import Application, ApplicationStatus
@@ -17,7 +17,7 @@ from crewlight.cv.expressions import count_wrapped_shoots, has_worked_with
 from crewlight.positions.models import Position
 from crewlight.positions.schemas import PositionSummary
 from crewlight.positions.service import get_position_shoot_id
-from crewlight.shoots.models import Shoot
+from crewlight.shoots.models import Shoot, Visibility
 from crewlight.shoots.overlaps import select_overlapping_title
 from crewlight.shoots.permissions import require_owner
 from crewlight.shoots.schemas import build_shoot_summary
@@ -39,11 +39,17 @@ def _build_my_application(
 async def list_my_applications(
     session: AsyncSession, user_id: UUID, params: PageParams
 ) -> Page[MyApplication]:
+    # A shoot that is no longer public stays visible only to its crew and waiting applicants.
+    is_shoot_visible = or_(
+        (Shoot.visibility == Visibility.PUBLIC) & ~Shoot.is_hidden,
+        Application.status == ApplicationStatus.ACCEPTED,
+        is_awaiting_decision(),
+    )
     statement = (
         select(Application, Position, Shoot, select_overlapping_title(user_id))
         .join_from(Application, Position)
         .join(Shoot)
-        .where(Application.applicant_id == user_id, is_application_visible())
+        .where(Application.applicant_id == user_id, is_application_visible(), is_shoot_visible)
     )
     return await fetch_page(
         session,
@@ -91,7 +97,7 @@ def _build_received_application(
 async def list_received_applications(
     session: AsyncSession, position_id: UUID, user_id: UUID, params: PageParams
 ) -> Page[ReceivedApplication]:
-    """List a position's pending applications, then accepted ones, then the rest, oldest first."""
+    """List applications awaiting a decision, then accepted ones, then the rest, oldest first."""
     await require_owner(session, await get_position_shoot_id(session, position_id), user_id)
     statement = (
         select(
@@ -108,7 +114,7 @@ async def list_received_applications(
         .where(Position.id == position_id, is_application_visible())
     )
     status_rank = case(
-        (Application.status == ApplicationStatus.PENDING, 0),
+        (is_awaiting_decision(), 0),
         (Application.status == ApplicationStatus.ACCEPTED, 1),
         else_=2,
     )

@@ -47,8 +47,8 @@ class InvalidDayRateError(ApiError):
     code = "invalid_day_rate"
     field = "day_rate"
     message = LocalizedText(
-        en="Enter one amount of zero or more, such as 350 or 350.50, or leave it blank.",
-        fr="Saisissez un seul montant positif ou nul, comme 350 ou 350,50, ou laissez vide.",
+        en="Enter one amount of 0 or more, such as 350.50.",
+        fr="Saisissez un seul montant, 0 ou plus, comme 350,50.",
     )
 
 

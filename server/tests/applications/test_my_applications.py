@@ -74,3 +74,21 @@ async def test_overlap_ignores_shoot_of_the_application(owner, user, position):
     [item] = await list_my_applications(user)
 
     assert item["overlapping_shoot_title"] is None
+
+
+async def test_shoot_made_private_stays_visible_to_waiting_applicant(
+    owner, user, shoot, application
+):
+    await owner.patch(f"/shoots/{shoot['id']}", json={"visibility": "private"})
+
+    assert [item["id"] for item in await list_my_applications(user)] == [application["id"]]
+
+
+async def test_shoot_made_private_is_hidden_from_rejected_applicant(
+    owner, user, shoot, application
+):
+    await owner.post(f"/applications/{application['id']}/reject")
+
+    await owner.patch(f"/shoots/{shoot['id']}", json={"visibility": "private"})
+
+    assert await list_my_applications(user) == []
