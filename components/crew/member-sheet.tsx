@@ -39,7 +39,6 @@ export function MemberSheet({ shoot, member, onOpenProfile, onClose }: MemberShe
     });
   }
 
-  // One sheet at a time, because two modal siblings hide each other from a screen reader.
   if (isRoleSheetOpen) {
     return (
       <RoleSheet

@@ -5,13 +5,12 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/query/use-is-online';
 import type { InviteLink } from '@/lib/api/generated/api.schemas';
 import { createInviteLink, getInviteLink, revokeInvite } from '@/lib/api/generated/invites';
-import { showSuccessToast } from '@/lib/feedback/toast-store';
 import { buildShootKey } from '@/lib/query/query-keys';
 
 interface InviteLinkState {
@@ -49,12 +48,12 @@ export function useInviteLink(shootId: string): InviteLinkState {
 }
 
 export function useRevokeInviteLink(link: InviteLink): UseMutationResult<void, Error, void> {
-  const { t } = useTranslation();
   const cacheInviteLink = useCacheInviteLink(link.shoot_id);
   return useMutation({
     mutationFn: () => revokeInvite(link.token),
     onSuccess: () => {
-      showSuccessToast(t('invites.revoke.done'));
+      // No toast, which would cover the button that creates the next link.
+      void notificationAsync(NotificationFeedbackType.Success);
       return cacheInviteLink(null);
     },
   });

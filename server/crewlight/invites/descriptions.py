@@ -1,16 +1,9 @@
-from babel.dates import format_interval
-
-from crewlight.core.i18n import Language, LocalizedText, build_localized_text
+from crewlight.core.i18n import LocalizedText, localize_date_range
 from crewlight.shoots.models import Shoot
+
+SHOOT_DESCRIPTION = LocalizedText(en="{dates} · {city}", fr="{dates} · {city}")
 
 
 def describe_shoot(shoot: Shoot) -> LocalizedText:
-    """Return the dates and city of `shoot`, as an invite shows them."""
-
-    def render_description(language: Language) -> str:
-        # Babel's "en" is American English, which puts the month first.
-        locale = "en_GB" if language is Language.EN else language
-        dates = format_interval(shoot.start_date, shoot.end_date, "yMMMd", locale=locale)
-        return f"{dates} · {shoot.location_city}"
-
-    return build_localized_text(render_description)
+    dates = localize_date_range(shoot.start_date, shoot.end_date)
+    return SHOOT_DESCRIPTION.format(dates=dates, city=shoot.location_city)
