@@ -26,6 +26,7 @@ export function CopyDaySheet({ shootId, date, entries, onCopied, onClose }: Copy
   const copyDay = useCopyDay(shootId);
   const form = useForm({ defaultValues: { target_date: findNextEmptyDate(entries, date) } });
   const targetDate = useWatch({ control: form.control, name: 'target_date' });
+  const { isSubmitting } = form.formState;
   const submitForm = useFormSubmit(form, async ({ target_date }) => {
     await copyDay.mutateAsync({ id: copyId, source_date: date, target_date });
     onClose();
@@ -45,7 +46,7 @@ export function CopyDaySheet({ shootId, date, entries, onCopied, onClose }: Copy
         name="target_date"
         label={t('schedule.copy.targetDate')}
       />
-      {targetEntryCount > 0 && targetDate !== date && !copyDay.isPending && (
+      {targetEntryCount > 0 && targetDate !== date && !isSubmitting && (
         <Notice
           icon="information-circle-outline"
           message={t('schedule.copy.existingEntries', { count: targetEntryCount })}
@@ -53,7 +54,7 @@ export function CopyDaySheet({ shootId, date, entries, onCopied, onClose }: Copy
       )}
       <Button
         label={t('schedule.copy.submit', { count: listDayEntries(entries, date).length })}
-        isLoading={copyDay.isPending}
+        isLoading={isSubmitting}
         onPress={submitForm}
       />
     </Sheet>

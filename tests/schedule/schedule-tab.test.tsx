@@ -65,15 +65,16 @@ test('copying a day opens the next empty date with the copies', async () => {
   expect(screen.getByText('Petit Minou lighthouse')).toBeOnTheScreen();
 });
 
-test('Retry after a failed copy sends the same request', async () => {
-  const onFailure = mockRefusal('post', COPY_PATH, 503, { message: 'Server down.' });
+test('copying again after a failure sends the same request', async () => {
+  const onFailure = mockRefusal('post', COPY_PATH, 503);
   await openSchedule(ENTRIES);
   await pressButton('Copy day');
   await pressButton('Copy 1 entry');
-  await screen.findByText('Server down.');
+  await waitFor(() => expect(onFailure).toHaveBeenCalled());
+  await screen.findByRole('button', { name: 'Copy 1 entry', busy: false });
   const onSuccess = mockRoute('post', COPY_PATH);
 
-  await pressButton('Retry');
+  await pressButton('Copy 1 entry');
 
   await screen.findByText('Day copied');
   expect(onSuccess.mock.lastCall).toEqual(onFailure.mock.lastCall);
