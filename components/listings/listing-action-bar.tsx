@@ -30,7 +30,7 @@ export function ListingActionBar({ listing, detail }: ListingContent) {
           <PrimaryAction
             listing={listing}
             detail={detail}
-            isLoading={isApplying && !detail}
+            isLoading={isApplying && isOnline && !detail}
             onApply={startApplication}
           />
         </View>

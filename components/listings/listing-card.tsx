@@ -17,6 +17,8 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatLocation } = useCatalog();
+  const isApplicationActive =
+    listing.application_status === 'pending' || listing.application_status === 'accepted';
   return (
     <Card
       className="mb-3 gap-3"
@@ -27,7 +29,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
           id={listing.shoot_id}
           genre={listing.genre}
           url={listing.cover_thumbnail_url}
-          className="size-[68px] rounded-thumbnail"
+          className="size-12 rounded-thumbnail min-[360px]:size-[68px]"
         />
         <View className="flex-1 gap-1">
           <View className="flex-row items-start gap-2">
@@ -50,7 +52,10 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
               <Badge tone="accent" icon="sparkles" label={t('listings.card.match')} />
             )}
             {listing.application_status !== null && (
-              <Badge tone="success" label={t('listings.card.applied')} />
+              <Badge
+                tone={isApplicationActive ? 'success' : 'neutral'}
+                label={t('listings.card.applied')}
+              />
             )}
           </View>
         </View>

@@ -1,9 +1,12 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { RowGroup } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import type { IconName } from '@/constants/theme';
 import { useCatalog } from '@/hooks/catalog/use-catalog';
 import { formatDate, formatDateRange, formatRelativeTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
@@ -16,17 +19,17 @@ export function ListingFacts({ listing, detail }: ListingContent) {
     detail?.is_listed && !detail.is_owner && detail.overlapping_shoot_title === null;
   return (
     <RowGroup>
-      <ListRow
-        leading={<IconTile icon="calendar-clear-outline" />}
+      <FactRow
+        icon="calendar-clear-outline"
         title={formatDateRange(listing.start_date, listing.end_date, 'long')}
         subtitle={
           detail &&
           t('listings.detail.neededFrom', { date: formatDate(detail.available_from, 'EEE d MMM') })
         }
-        trailing={isViewerFree && <Badge tone="success" label={t('listings.detail.free')} />}
+        badge={isViewerFree && <Badge tone="success" label={t('listings.detail.free')} />}
       />
-      <ListRow
-        leading={<IconTile icon="location-outline" />}
+      <FactRow
+        icon="location-outline"
         title={formatLocation(listing.location_city, listing.region)}
         subtitle={joinDetails(
           detail?.is_listed &&
@@ -40,5 +43,32 @@ export function ListingFacts({ listing, detail }: ListingContent) {
         )}
       />
     </RowGroup>
+  );
+}
+
+interface FactRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  badge?: ReactNode;
+}
+
+/** Unlike ListRow, it never truncates: the badge moves below text that needs the width. */
+function FactRow({ icon, title, subtitle, badge }: FactRowProps) {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <IconTile icon={icon} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
+        <View className="max-w-full">
+          <Text variant="body-strong">{title}</Text>
+          {Boolean(subtitle) && (
+            <Text variant="small" color="content-muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {badge}
+      </View>
+    </View>
   );
 }

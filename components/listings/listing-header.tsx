@@ -2,15 +2,18 @@ import { useTranslation } from 'react-i18next';
 
 import { CoverHeader } from '@/components/ui/cover-header';
 import { IconButton } from '@/components/ui/icon-button';
+import { useCatalog } from '@/hooks/catalog/use-catalog';
 import type { ListingDetail } from '@/lib/api/generated/api.schemas';
 import { useServices } from '@/lib/device/services';
 import { showErrorToast } from '@/lib/feedback/toast-store';
 import { formatDateRange } from '@/lib/format/dates';
-import { joinDetails } from '@/lib/format/text';
+import { joinDetails, matchesSearch } from '@/lib/format/text';
 import type { ListingContent } from '@/lib/listings/listing';
 
 export function ListingHeader({ listing, detail }: ListingContent) {
   const { t } = useTranslation();
+  const tradeLabel = useCatalog().getTradeLabel(listing.trade);
+  const isTradeInTitle = matchesSearch(listing.title, tradeLabel);
   return (
     <CoverHeader
       cover={{
@@ -21,6 +24,7 @@ export function ListingHeader({ listing, detail }: ListingContent) {
       overline={joinDetails(
         t(`common.genres.${listing.genre}`),
         t(`positions.kinds.${listing.kind}`),
+        !isTradeInTitle && tradeLabel,
       )}
       title={listing.title}
       subtitle={listing.shoot_title}

@@ -9,7 +9,7 @@ export function ListingCardsSkeleton() {
   return Array.from({ length: CARD_COUNT }, (_, index) => (
     <Card key={index} className="mb-3 gap-3">
       <View className="flex-row gap-3">
-        <SkeletonBlock className="size-[68px] rounded-thumbnail" />
+        <SkeletonBlock className="size-12 rounded-thumbnail min-[360px]:size-[68px]" />
         <View className="flex-1 gap-2">
           <SkeletonBlock className="h-[18px] w-3/4" />
           <SkeletonBlock className="h-3 w-1/2" />
