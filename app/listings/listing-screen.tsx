@@ -3,11 +3,10 @@ import { ListingActionBar } from '@/components/listings/listing-action-bar';
 import { ListingFacts } from '@/components/listings/listing-facts';
 import { ListingHeader } from '@/components/listings/listing-header';
 import { ListingNotice } from '@/components/listings/listing-notice';
-import { ListingAboutSkeleton } from '@/components/listings/listing-skeletons';
+import { ListingAboutPlaceholder } from '@/components/listings/listing-skeletons';
 import { ShootSkeleton } from '@/components/shoots/shoot-skeleton';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { QueryScrollView } from '@/components/ui/query-scroll-view';
-import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { useListing } from '@/hooks/listings/use-listings';
 import { isListingDetail } from '@/lib/listings/listing';
@@ -26,9 +25,7 @@ export function ListingScreen({ route }: ScreenProps<'Listing'>) {
               <>
                 {detail && <ListingNotice listing={detail} />}
                 <ListingFacts listing={listing} detail={detail} />
-                <QueryView query={{ ...query, data: detail }} skeleton={<ListingAboutSkeleton />}>
-                  {(loadedDetail) => <ListingAbout listing={loadedDetail} />}
-                </QueryView>
+                {detail ? <ListingAbout listing={detail} /> : <ListingAboutPlaceholder />}
               </>
             )}
           </QueryScrollView>

@@ -24,10 +24,9 @@ export function ListingHeader({ listing, detail }: ListingContent) {
       overline={joinDetails(
         t(`common.genres.${listing.genre}`),
         t(`positions.kinds.${listing.kind}`),
-        !isTradeInTitle && tradeLabel,
       )}
       title={listing.title}
-      subtitle={listing.shoot_title}
+      subtitle={joinDetails(listing.shoot_title, !isTradeInTitle && tradeLabel)}
       actions={detail?.is_listed && <ShareButton listing={detail} />}
     />
   );

@@ -1,12 +1,17 @@
-import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { SkeletonBlock, SkeletonPulse, SkeletonRows } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/query/use-is-online';
 
-const CARD_COUNT = 4;
+// Two cards on the smallest phone and four on a large one, so that the skeleton never scrolls.
+const WINDOW_HEIGHT_PER_CARD = 230;
 
 export function ListingCardsSkeleton() {
-  return Array.from({ length: CARD_COUNT }, (_, index) => (
+  const cardCount = Math.floor(useWindowDimensions().height / WINDOW_HEIGHT_PER_CARD);
+  return Array.from({ length: cardCount }, (_, index) => (
     <Card key={index} className="mb-3 gap-3">
       <View className="flex-row gap-3">
         <SkeletonBlock className="size-12 rounded-thumbnail min-[360px]:size-[68px]" />
@@ -25,14 +30,25 @@ export function ListingCardsSkeleton() {
   ));
 }
 
-export function ListingAboutSkeleton() {
+export function ListingAboutPlaceholder() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <Text color="content-muted" className="p-4 text-center">
+        {t('listings.detail.offline')}
+      </Text>
+    );
+  }
   return (
-    <View className="gap-3 pt-1">
-      <SkeletonBlock className="h-5 w-2/5" />
-      <SkeletonBlock className="h-3.5" />
-      <SkeletonBlock className="h-3.5" />
-      <SkeletonBlock className="mb-2 h-3.5 w-3/5" />
-      <SkeletonRows rowCount={1} leadingClassName="size-11 rounded-full" />
-    </View>
+    <SkeletonPulse>
+      <View className="gap-3 pt-1">
+        <SkeletonBlock className="h-5 w-2/5" />
+        <SkeletonBlock className="h-3.5" />
+        <SkeletonBlock className="h-3.5" />
+        <SkeletonBlock className="mb-2 h-3.5 w-3/5" />
+        <SkeletonRows rowCount={1} leadingClassName="size-11 rounded-full" />
+      </View>
+    </SkeletonPulse>
   );
 }
