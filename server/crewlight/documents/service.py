@@ -58,19 +58,13 @@ async def create_document(
     return document
 
 
-async def delete_document(session: AsyncSession, document: Document) -> None:
-    """Delete `document` and its file without an access check. The caller holds the shoot's lock."""
-    await session.delete(document)
-    await delete_files(session, StoredFile.id == document.file_id)
-    await publish_shoot_event(session, EventType.DOCUMENT_DELETED, document.shoot_id)
-
-
-async def delete_document_as_member(
-    session: AsyncSession, document_id: UUID, user_id: UUID
-) -> None:
+async def delete_document(session: AsyncSession, document_id: UUID, user_id: UUID) -> None:
     shoot_id = (await require_document(session, document_id)).shoot_id
     shoot = await require_member(session, shoot_id, user_id, for_update=True)
+    # Another request can delete the document during the wait for the lock.
     document = await require_document(session, document_id)
     if user_id not in (document.uploader_id, shoot.owner_id):
         raise UploaderRequiredError
-    await delete_document(session, document)
+    await session.delete(document)
+    await delete_files(session, StoredFile.id == document.file_id)
+    await publish_shoot_event(session, EventType.DOCUMENT_DELETED, shoot_id)

@@ -35,7 +35,7 @@ async def create_document(
 async def delete_document(
     document_id: UUID, session: DatabaseSession, user_id: CurrentUserId
 ) -> None:
-    await service.delete_document_as_member(session, document_id, user_id)
+    await service.delete_document(session, document_id, user_id)
 
 
 @router.get("/documents/{document_id}/{variant}", responses=BINARY_RESPONSES)
