@@ -6,8 +6,8 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import Application, ApplicationStatus
+from crewlight.applications.predicates import is_application_visible
 from crewlight.core.pagination import Page, PageParams, fetch_page
-from crewlight.moderation.predicates import has_no_block
 from crewlight.positions.models import Position
 from crewlight.positions.predicates import is_listed
 from crewlight.positions.schemas import PositionSummary, ShootPosition
@@ -21,7 +21,7 @@ def _select_positions(user_id: UUID) -> Select[Position, int]:
         Shoot.owner_id == user_id,
         Application.position_id == Position.id,
         Application.status == ApplicationStatus.PENDING,
-        has_no_block(Application.applicant_id, user_id),
+        is_application_visible(user_id),
     )
     return select(Position, pending_application_count.scalar_subquery()).join_from(Position, Shoot)
 

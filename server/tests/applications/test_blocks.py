@@ -1,6 +1,5 @@
 import pytest
 
-from crewlight.moderation.models import Block
 from tests.support.notifications import list_notifications
 from tests.support.positions import (
     create_position,
@@ -8,14 +7,13 @@ from tests.support.positions import (
     list_positions,
     list_received_applications,
 )
+from tests.support.profiles import insert_block, insert_reverse_block
 from tests.support.shoots import add_member
 
 
-@pytest.fixture(autouse=True, params=["by_owner", "by_applicant"])
+@pytest.fixture(autouse=True, params=[insert_block, insert_reverse_block])
 async def block(request, app, owner, user, application):
-    blocker, blocked = (owner, user) if request.param == "by_owner" else (user, owner)
-    async with app.state.session_factory.begin() as session:
-        session.add(Block(blocker_id=blocker.id, blocked_id=blocked.id))
+    await request.param(app, owner, user)
 
 
 async def test_block_hides_application_from_owner(owner, shoot, position):

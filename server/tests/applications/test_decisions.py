@@ -3,7 +3,6 @@ from uuid import uuid4
 import pytest
 
 from tests.support.positions import (
-    create_application,
     create_position,
     hire_user,
     list_my_applications,

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.positions import create_application, list_received_applications
+from tests.support.profiles import suspend_user
 from tests.support.shoots import add_member, create_shoot
 from tests.support.users import create_user
 
@@ -65,6 +66,15 @@ async def test_pages_list_pending_before_answered(owner, member, position, appli
 
     items = first_page["items"] + second_page["items"]
     assert [item["status"] for item in items] == ["pending", "rejected"]
+
+
+async def test_suspended_applicant_is_hidden(app, owner, user, member, position, application):
+    await create_application(member, position)
+
+    await suspend_user(app, owner, user)
+
+    items = await list_received_applications(owner, position)
+    assert [item["applicant_id"] for item in items] == [member.id]
 
 
 async def test_editor_cannot_list_applications(editor, position):

@@ -56,3 +56,13 @@ async def test_reopen_fails_after_wrap(owner, shoot):
     response = await owner.post(f"/positions/{position['id']}/reopen")
 
     assert response.json()["code"] == "shoot_wrapped"
+
+
+async def test_removal_after_wrap_lowers_filled_count_without_reopening(owner, user, shoot):
+    await hire_user(owner, user, await create_position(owner, shoot))
+    await owner.post(f"/shoots/{shoot['id']}/wrap")
+
+    await owner.delete(f"/shoots/{shoot['id']}/members/{user.id}")
+
+    [position] = await list_positions(owner, shoot)
+    assert (position["status"], position["filled_count"]) == ("closed", 0)
