@@ -20,9 +20,9 @@ interface CrewListProps {
   /** Shown until the list has loaded. */
   memberCount: number;
   /** Must keep its identity between renders, because the rows are memoized. */
-  onMemberPress: (memberId: string) => void;
+  onMemberPress?: (memberId: string) => void;
   /** Undefined if the viewer cannot invite. */
-  onInvite: (() => void) | undefined;
+  onInvite?: () => void;
 }
 
 export function CrewList({ query, memberCount, onMemberPress, onInvite }: CrewListProps) {

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useOpenProfile } from '@/hooks/profiles/use-open-profile';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
 import { composeMail, dialPhone } from '@/lib/device/external-links';
 
@@ -14,12 +15,14 @@ const MIN_WIDTH_FOR_BUTTON_ROW = 360;
 
 interface CrewMemberRowProps {
   member: CrewMember;
-  onPress: (memberId: string) => void;
+  /** Defaults to opening the member's profile. */
+  onPress?: (memberId: string) => void;
 }
 
 /** Memoized, so that typing in the search field re-renders no row that stays in place. */
 export const CrewMemberRow = memo(function CrewMemberRow({ member, onPress }: CrewMemberRowProps) {
   const { t } = useTranslation();
+  const openProfile = useOpenProfile();
   const { width, fontScale } = useWindowDimensions();
   const { display_name: name, phone, email } = member;
   const hasButtonRow = width / fontScale >= MIN_WIDTH_FOR_BUTTON_ROW;
@@ -28,7 +31,7 @@ export const CrewMemberRow = memo(function CrewMemberRow({ member, onPress }: Cr
     <View className="flex-row items-start gap-2 py-3">
       <Pressable
         role="button"
-        onPress={() => onPress(member.id)}
+        onPress={() => (onPress ?? openProfile)(member.id)}
         className="flex-1 flex-row gap-3 active:opacity-60"
       >
         <Avatar user={member} />

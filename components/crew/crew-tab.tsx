@@ -1,5 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { CrewList } from '@/components/crew/crew-list';
 import { MemberSheet } from '@/components/crew/member-sheet';
@@ -9,7 +8,6 @@ import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { canManageShoot, isShootActive } from '@/lib/shoots/permissions';
 
 export function CrewTab({ shoot }: { shoot: ShootDetail }) {
-  const navigation = useNavigation();
   const query = useCrew(shoot.id);
   const [isInviteSheetOpen, setIsInviteSheetOpen] = useState(false);
   const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
@@ -18,17 +16,13 @@ export function CrewTab({ shoot }: { shoot: ShootDetail }) {
   if (selectedMemberId !== null && !selectedMember) setSelectedMemberId(null);
 
   const canInvite = canManageShoot(shoot) && isShootActive(shoot);
-  const openProfile = useCallback(
-    (userId: string) => navigation.dispatch(StackActions.push('Profile', { userId })),
-    [navigation],
-  );
 
   return (
     <>
       <CrewList
         query={query}
         memberCount={shoot.member_count}
-        onMemberPress={canManageShoot(shoot) ? setSelectedMemberId : openProfile}
+        onMemberPress={canManageShoot(shoot) ? setSelectedMemberId : undefined}
         onInvite={canInvite ? () => setIsInviteSheetOpen(true) : undefined}
       />
       {canInvite && isInviteSheetOpen && (
@@ -38,7 +32,6 @@ export function CrewTab({ shoot }: { shoot: ShootDetail }) {
         <MemberSheet
           shoot={shoot}
           member={selectedMember}
-          onOpenProfile={() => openProfile(selectedMember.id)}
           onClose={() => setSelectedMemberId(null)}
         />
       )}

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useRemoveMember, useUpdateMember } from '@/hooks/crew/use-member-mutations';
+import { useOpenProfile } from '@/hooks/profiles/use-open-profile';
 import type { CrewMember, ShootDetail } from '@/lib/api/generated/api.schemas';
 import { requestConfirmation } from '@/lib/feedback/confirmation-store';
 import { isShootActive } from '@/lib/shoots/permissions';
@@ -17,13 +18,13 @@ import { isShootActive } from '@/lib/shoots/permissions';
 interface MemberSheetProps {
   shoot: ShootDetail;
   member: CrewMember;
-  onOpenProfile: () => void;
   onClose: () => void;
 }
 
 /** The owner's actions on one member. Each change is saved at once. */
-export function MemberSheet({ shoot, member, onOpenProfile, onClose }: MemberSheetProps) {
+export function MemberSheet({ shoot, member, onClose }: MemberSheetProps) {
   const { t } = useTranslation();
+  const openProfile = useOpenProfile();
   const [isRoleSheetOpen, setIsRoleSheetOpen] = useState(false);
   const update = useUpdateMember(shoot.id, member.id);
   const removal = useRemoveMember(shoot.id, member);
@@ -57,7 +58,7 @@ export function MemberSheet({ shoot, member, onOpenProfile, onClose }: MemberShe
           title={t('crew.member.viewProfile')}
           onPress={() => {
             onClose();
-            onOpenProfile();
+            openProfile(member.id);
           }}
         />
         <ListRow

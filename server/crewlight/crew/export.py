@@ -6,7 +6,7 @@ from io import BytesIO
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
-from xlsxwriter import Workbook
+from xlsxwriter import Workbook  # type: ignore[import-untyped]  # It ships no type information.
 
 from crewlight.core.concurrency import run_cpu_bound
 from crewlight.core.i18n import Language, LocalizedText
