@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { View } from 'react-native';
 
 import { AuthNavigator } from '@/app/navigation/auth-navigator';
 import { SignedInRoot } from '@/app/navigation/signed-in-root';
@@ -16,7 +17,12 @@ export function AccountRoot({ accountId }: { accountId: string | null }) {
       <NavigationContainer
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       >
-        <PortalProvider>{accountId === null ? <AuthNavigator /> : <SignedInRoot />}</PortalProvider>
+        {/* A sheet hides its siblings from screen readers, so toasts must not be among them. */}
+        <View collapsable={false} className="flex-1">
+          <PortalProvider>
+            {accountId === null ? <AuthNavigator /> : <SignedInRoot />}
+          </PortalProvider>
+        </View>
       </NavigationContainer>
     </QueryClientProvider>
   );
