@@ -1,7 +1,13 @@
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { CallDelivery, CallSlot, OwnCall } from '@/lib/api/generated/api.schemas';
+import { buildCallDaysKey, UPCOMING_CALLS_KEY } from '@/hooks/calls/use-calls';
+import type { CallDay, CallDelivery, CallSlot, OwnCall } from '@/lib/api/generated/api.schemas';
 import { confirmCall, sendCall, sendCallReminder } from '@/lib/api/generated/calls';
 import { showSuccessToast } from '@/lib/feedback/toast-store';
 import { invalidateKeys } from '@/lib/query/query-client';
@@ -9,9 +15,19 @@ import { buildShootKey, queryKeys } from '@/lib/query/query-keys';
 
 const DELIVERY_REQUESTS = { send: sendCall, remind: sendCallReminder };
 
-function useCallInvalidation(shootId: string): () => Promise<void> {
-  const queryClient = useQueryClient();
-  return () => invalidateKeys(queryClient, [buildShootKey(shootId, 'calls'), queryKeys.myCalls]);
+function invalidateCalls(queryClient: QueryClient, shootId: string): Promise<void> {
+  return invalidateKeys(queryClient, [buildShootKey(shootId, 'calls'), queryKeys.myCalls]);
+}
+
+function replaceCachedCall(queryClient: QueryClient, call: OwnCall): void {
+  queryClient.setQueryData<OwnCall[]>(UPCOMING_CALLS_KEY, (calls) =>
+    calls?.map((item) =>
+      item.shoot_id === call.shoot_id && item.date === call.date ? call : item,
+    ),
+  );
+  queryClient.setQueryData<CallDay[]>(buildCallDaysKey(call.shoot_id), (days) =>
+    days?.map((day) => (day.date === call.date ? { ...day, own_call: call } : day)),
+  );
 }
 
 /** Takes the slot on screen, so that the server refuses it if the call has changed since. */
@@ -20,15 +36,15 @@ export function useConfirmCall(
   date: string,
 ): UseMutationResult<OwnCall, Error, CallSlot> {
   const { t } = useTranslation();
-  const invalidateCalls = useCallInvalidation(shootId);
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (slot) => confirmCall(shootId, date, slot),
-    onSuccess: () => {
+    onSuccess: (call) => {
+      // On a weak signal, the refetch can fail after the confirmation has succeeded.
+      replaceCachedCall(queryClient, call);
       showSuccessToast(t('calls.confirm.done'));
-      return invalidateCalls();
     },
-    // Not awaited: offline, the refetch is paused and would keep the mutation pending.
-    onError: () => void invalidateCalls(),
+    onSettled: () => void invalidateCalls(queryClient, shootId),
   });
 }
 
@@ -38,7 +54,7 @@ export function useCallDelivery(
   action: keyof typeof DELIVERY_REQUESTS,
 ): UseMutationResult<CallDelivery, Error, void> {
   const { t } = useTranslation();
-  const invalidateCalls = useCallInvalidation(shootId);
+  const queryClient = useQueryClient();
 
   function describeDelivery(delivery: CallDelivery): string {
     if (delivery.recipient_count === 0) return t(`calls.${action}.alreadyDone`);
@@ -51,7 +67,7 @@ export function useCallDelivery(
     mutationFn: () => DELIVERY_REQUESTS[action](shootId, date),
     onSuccess: (delivery) => {
       showSuccessToast(describeDelivery(delivery));
-      return invalidateCalls();
+      return invalidateCalls(queryClient, shootId);
     },
   });
 }

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useCurrentTime } from '@/hooks/calls/use-current-time';
 import type { CallDay, CallRoster, OwnCall } from '@/lib/api/generated/api.schemas';
@@ -7,16 +7,22 @@ import { fetchAllPages } from '@/lib/api/pagination';
 import { selectNextDay } from '@/lib/calls/call-selection';
 import { buildShootKey, queryKeys } from '@/lib/query/query-keys';
 
+export const UPCOMING_CALLS_KEY = [...queryKeys.myCalls, 'upcoming'];
+
+export function buildCallDaysKey(shootId: string): QueryKey {
+  return [...buildShootKey(shootId, 'calls'), 'days'];
+}
+
 export function useUpcomingCalls(): UseQueryResult<OwnCall[]> {
   return useQuery({
-    queryKey: [...queryKeys.myCalls, 'upcoming'],
+    queryKey: UPCOMING_CALLS_KEY,
     queryFn: () => fetchAllPages(listUpcomingCalls),
   });
 }
 
 export function useCallDays(shootId: string): UseQueryResult<CallDay[]> {
   return useQuery({
-    queryKey: [...buildShootKey(shootId, 'calls'), 'days'],
+    queryKey: buildCallDaysKey(shootId),
     queryFn: () => fetchAllPages((params) => listCallDays(shootId, params)),
   });
 }

@@ -40,6 +40,16 @@ test('one tap confirms the values on screen', async () => {
   expect(onConfirm).toHaveBeenCalledWith({ body: buildOwnCall().slot, query: {} });
 });
 
+test('confirmation shows even if the refetch fails', async () => {
+  mockRoute('post', CONFIRM_PATH, buildOwnCall({ is_confirmed: true }));
+  await openNextCall();
+  mockRefusal('get', '/calls', 503);
+
+  await pressButton('Confirm call');
+
+  expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+});
+
 test('refused confirmation shows the current call', async () => {
   mockRefusal('post', CONFIRM_PATH, 409, { code: 'call_changed' });
   await openNextCall();

@@ -8,8 +8,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.calls.errors import CallChangedError, NoCallError
-from crewlight.calls.loading import get_or_add_record, load_day, load_days
+from crewlight.calls.loading import load_day, load_days
 from crewlight.calls.models import CallRecord
+from crewlight.calls.records import insert_missing_records, update_records
 from crewlight.calls.schemas import CallConfirmation, OwnCall
 from crewlight.calls.slots import CallSlot, compute_slot_digest
 from crewlight.calls.state import CallState, DayState
@@ -21,8 +22,8 @@ from crewlight.shoots.permissions import lock_shoot, require_member
 
 
 async def _store_confirmation(session: AsyncSession, day: DayState, call: CallState) -> CallState:
-    record = get_or_add_record(session, call, day.date)
-    record.confirmed_slot = call.slot
+    await insert_missing_records(session, day.date, [call])
+    await update_records(session, day.date, [call], confirmed_slot=call.slot)
     # Not a room event: every member would refetch once for each colleague who confirms.
     viewer_ids = await session.scalars(
         select_member_ids(day.shoot.id).where(
@@ -31,7 +32,7 @@ async def _store_confirmation(session: AsyncSession, day: DayState, call: CallSt
         )
     )
     await publish_user_event(session, EventType.CALLS_CHANGED, viewer_ids.all(), day.shoot.id)
-    return replace(call, record=record)
+    return call._replace(history=call.history._replace(confirmed_slot=call.slot))
 
 
 async def confirm_call(
@@ -88,5 +89,5 @@ async def confirm_linked_call(
         return None
     [call] = day.calls
     if call.slot and compute_slot_digest(call.slot) == slot_digest:
-        await _store_confirmation(session, day, call)
+        return replace(day, calls=[await _store_confirmation(session, day, call)])
     return day

@@ -8,6 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.models import Account
 from crewlight.calls.messages import CallMessage, build_detail_lines, build_title, format_slot_time
+from crewlight.calls.models import CallRecord
+from crewlight.calls.records import is_record_of
 from crewlight.calls.schemas import CallDelivery
 from crewlight.calls.slots import compute_slot_digest
 from crewlight.calls.state import CallState, DayState
@@ -33,6 +35,15 @@ async def fetch_reachable_accounts(
         )
     )
     return {account.id: account for account in accounts}
+
+
+async def _fetch_tokens(
+    session: AsyncSession, day: DayState, calls: Sequence[CallState]
+) -> dict[UUID, str]:
+    rows = await session.execute(
+        select(CallRecord.membership_id, CallRecord.token).where(is_record_of(day.date, calls))
+    )
+    return {row.membership_id: row.token for row in rows}
 
 
 def _build_notification(day: DayState, message: CallMessage) -> NotificationContent:
@@ -69,12 +80,13 @@ async def deliver_messages(
     """Deliver each message to the members of its calls, which must have a stored record."""
     all_calls = [call for calls in calls_by_message.values() for call in calls]
     accounts = await fetch_reachable_accounts(session, all_calls)
+    tokens = await _fetch_tokens(session, day, all_calls)
     for message, calls in calls_by_message.items():
         user_ids = [call.membership.user_id for call in calls]
         await notify_users(session, user_ids, _build_notification(day, message))
         for call in calls:
-            if call.record and (account := accounts.get(call.membership.user_id)):
-                mail = _build_mail(day, message, account, call.record.token)
+            if account := accounts.get(call.membership.user_id):
+                mail = _build_mail(day, message, account, tokens[call.membership.id])
                 enqueue_message(session, mail, account.id)
     if all_calls:
         await publish_shoot_event(session, EventType.CALLS_CHANGED, day.shoot.id)

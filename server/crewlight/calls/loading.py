@@ -10,11 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.calls.models import CallRecord
 from crewlight.calls.slots import CallSlot, build_slot
-from crewlight.calls.state import CallState, DayState
+from crewlight.calls.state import CallHistory, CallState, DayState
 from crewlight.schedule.call_resolution import find_general_call, find_member_call, find_shoot_day
 from crewlight.schedule.models import ScheduleEntry
 from crewlight.schedule.queries import fetch_entries
 from crewlight.shoots.models import Membership, Shoot
+
+_EMPTY_HISTORY = CallHistory()
 
 
 async def list_memberships(
@@ -24,6 +26,23 @@ async def list_memberships(
     if user_id:
         statement = statement.where(Membership.user_id == user_id)
     return (await session.scalars(statement)).all()
+
+
+async def _fetch_histories(
+    session: AsyncSession, memberships: Sequence[Membership], dates: set[datetime.date]
+) -> dict[tuple[UUID, datetime.date], CallHistory]:
+    # Columns, not entities: a large crew has thousands of records.
+    rows = await session.execute(
+        select(
+            CallRecord.membership_id,
+            CallRecord.date,
+            *(getattr(CallRecord, name) for name in CallHistory._fields),
+        ).where(
+            CallRecord.membership_id.in_([membership.id for membership in memberships]),
+            CallRecord.date.in_(dates),
+        )
+    )
+    return {(membership_id, date): CallHistory(*values) for membership_id, date, *values in rows}
 
 
 async def load_days(
@@ -46,13 +65,7 @@ async def load_days(
         await fetch_entries(session, is_shoot_call, ScheduleEntry.date.in_(dates)),
         keyfunc=lambda entry: (entry.shoot_id, entry.date),
     )
-    records = await session.scalars(
-        select(CallRecord).where(
-            CallRecord.membership_id.in_({membership.id for membership in memberships}),
-            CallRecord.date.in_(dates),
-        )
-    )
-    records_by_key = {(record.membership_id, record.date): record for record in records}
+    histories = await _fetch_histories(session, memberships, dates)
 
     def build_day(shoot: Shoot, date: datetime.date) -> DayState:
         entries = entries_by_day.get((shoot.id, date), [])
@@ -70,7 +83,7 @@ async def load_days(
                 CallState(
                     membership=membership,
                     slot=build_slot(find_member_call(entries, membership.user_id)),
-                    record=records_by_key.get((membership.id, date)),
+                    history=histories.get((membership.id, date), _EMPTY_HISTORY),
                 )
                 for membership in memberships
                 if membership.shoot_id == shoot.id
@@ -87,9 +100,3 @@ async def load_day(
     memberships = await list_memberships(session, shoot.id, user_id)
     [day] = await load_days(session, [(shoot, date)], memberships)
     return day
-
-
-def get_or_add_record(session: AsyncSession, call: CallState, date: datetime.date) -> CallRecord:
-    record = call.record or CallRecord(membership_id=call.membership.id, date=date)
-    session.add(record)
-    return record

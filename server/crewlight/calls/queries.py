@@ -18,6 +18,10 @@ from crewlight.shoots.permissions import EDITOR_ROLES, get_viewer_role, require_
 MAX_CURRENT_CALL_AGE = datetime.timedelta(days=2)
 
 
+def _get_min_current_date() -> datetime.date:
+    return get_current_time().date() - MAX_CURRENT_CALL_AGE
+
+
 async def list_upcoming_calls(
     session: AsyncSession, user_id: UUID, params: PageParams
 ) -> Page[OwnCall]:
@@ -35,7 +39,7 @@ async def list_upcoming_calls(
             Membership.user_id == user_id,
             Shoot.status != ShootStatus.ARCHIVED,
             ScheduleEntry.is_call,
-            ScheduleEntry.date >= now.date() - MAX_CURRENT_CALL_AGE,
+            ScheduleEntry.date >= _get_min_current_date(),
             ScheduleEntry.is_for_everyone | is_named,
         )
         .group_by(Shoot.id, Membership.id, ScheduleEntry.date)
@@ -65,10 +69,9 @@ async def list_call_days(
 ) -> Page[CallDay]:
     """List the dates that have a call, or had one that was sent or confirmed."""
     shoot = await require_member(session, shoot_id, user_id)
-    memberships = await list_memberships(session, shoot_id, user_id)
-    can_edit = any(get_viewer_role(shoot, membership) in EDITOR_ROLES for membership in memberships)
-    if can_edit:
-        memberships = await list_memberships(session, shoot_id)
+    own_memberships = await list_memberships(session, shoot_id, user_id)
+    can_edit = any(get_viewer_role(shoot, item) in EDITOR_ROLES for item in own_memberships)
+    memberships = await list_memberships(session, shoot_id) if can_edit else own_memberships
     dates = union(
         select(ScheduleEntry.date).where(ScheduleEntry.shoot_id == shoot_id, ScheduleEntry.is_call),
         select(CallRecord.date).where(
@@ -80,10 +83,20 @@ async def list_call_days(
         select(dates.c.date),
         params,
         sort_columns=[dates.c.date],
-        build_item=lambda date: (shoot, date),
+        build_item=lambda date: date,
     )
-    days = await load_days(session, page.items, memberships)
+    # Past days omit the crew's progress, so that the cost does not grow as the shoot goes on.
+    min_date = _get_min_current_date()
+    past_days = await load_days(
+        session, [(shoot, date) for date in page.items if date < min_date], own_memberships
+    )
+    current_days = await load_days(
+        session, [(shoot, date) for date in page.items if date >= min_date], memberships
+    )
     return Page(
-        items=[build_call_day(day, user_id, can_edit=can_edit) for day in days],
+        items=[
+            *(build_call_day(day, user_id, has_progress=False) for day in past_days),
+            *(build_call_day(day, user_id, has_progress=can_edit) for day in current_days),
+        ],
         next_cursor=page.next_cursor,
     )

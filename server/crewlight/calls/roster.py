@@ -47,5 +47,6 @@ async def get_roster(
         if (call := calls_by_user.get(member.id)) and (slot := call.slot or call.previous_slot)
     ]
     return CallRoster(
-        day=build_call_day(day, user_id, can_edit=True), members=sorted(members, key=_get_sort_key)
+        day=build_call_day(day, user_id, has_progress=True),
+        members=sorted(members, key=_get_sort_key),
     )

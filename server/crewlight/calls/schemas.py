@@ -51,7 +51,7 @@ class CallDay(Schema):
     ends_at: datetime.datetime = Field(description="Calls can be sent until this time.")
     own_call: OwnCall | None
     own_cancelled_slot: CallSlot | None
-    progress: CallProgress | None = Field(description="Null unless the viewer can edit.")
+    progress: CallProgress | None = Field(description="For editors, until two days after date.")
 
 
 class RosterStatus(StrEnum):

@@ -1,19 +1,16 @@
 """Send call and Remind. The shoot's lock serializes them, so a repeated request sends nothing."""
 
 import datetime
-from collections.abc import Sequence
-from dataclasses import replace
 from uuid import UUID
 
 from more_itertools import map_reduce
-from sqlalchemy import Update, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.calls.delivery import deliver_messages
 from crewlight.calls.errors import DayEndedError
-from crewlight.calls.loading import get_or_add_record, load_day
+from crewlight.calls.loading import load_day
 from crewlight.calls.messages import CallMessage
-from crewlight.calls.models import CallRecord
+from crewlight.calls.records import insert_missing_records, update_records
 from crewlight.calls.schemas import CallDelivery
 from crewlight.calls.state import CallState, DayState
 from crewlight.core.clock import get_current_time
@@ -32,13 +29,6 @@ async def _lock_open_day(
     return day
 
 
-def _build_record_update(date: datetime.date, calls: Sequence[CallState]) -> Update:
-    membership_ids = [call.membership.id for call in calls]
-    return update(CallRecord).where(
-        CallRecord.membership_id.in_(membership_ids), CallRecord.date == date
-    )
-
-
 def _build_change_message(call: CallState) -> CallMessage:
     return CallMessage(call.slot, call.known_slot if call.known_slot != call.slot else None)
 
@@ -48,30 +38,27 @@ async def send_call(
 ) -> CallDelivery:
     """Notify the members whose live call differs from the one that they were last sent."""
     day = await _lock_open_day(session, shoot_id, date, user_id)
-    unsent_calls = [
-        replace(call, record=get_or_add_record(session, call, date))
-        for call in day.calls
-        if call.is_unsent
-    ]
-    await session.flush()
-    calls_by_message = map_reduce(unsent_calls, keyfunc=_build_change_message)
+    unsent_calls = [call for call in day.calls if call.is_unsent]
+    await insert_missing_records(session, date, unsent_calls)
     # Otherwise a later change back to the confirmed slot would count as confirmed.
     unconfirmed_calls = [call for call in unsent_calls if not call.is_confirmed]
-    await session.execute(_build_record_update(date, unconfirmed_calls).values(confirmed_slot=None))
+    await update_records(session, date, unconfirmed_calls, confirmed_slot=None)
+    calls_by_message = map_reduce(unsent_calls, keyfunc=_build_change_message)
     for message, calls in calls_by_message.items():
-        await session.execute(
-            _build_record_update(date, calls).values(
-                sent_slot=message.slot,
-                replaced_slot=message.previous_slot,
-                sent_at=get_current_time(),
-                reminded_at=None,
-            )
+        await update_records(
+            session,
+            date,
+            calls,
+            sent_slot=message.slot,
+            replaced_slot=message.previous_slot,
+            sent_at=get_current_time(),
+            reminded_at=None,
         )
     return await deliver_messages(session, day, calls_by_message)
 
 
 def _is_recently_reminded(call: CallState) -> bool:
-    reminded_at = call.record.reminded_at if call.record else None
+    reminded_at = call.history.reminded_at
     return reminded_at is not None and get_current_time() - reminded_at < MIN_REMINDER_INTERVAL
 
 
@@ -83,5 +70,5 @@ async def send_reminder(
     calls_by_message = map_reduce(
         calls, keyfunc=lambda call: CallMessage(call.slot, call.previous_slot, is_reminder=True)
     )
-    await session.execute(_build_record_update(date, calls).values(reminded_at=get_current_time()))
+    await update_records(session, date, calls, reminded_at=get_current_time())
     return await deliver_messages(session, day, calls_by_message)

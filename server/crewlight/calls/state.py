@@ -2,9 +2,9 @@
 
 import datetime
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
-from crewlight.calls.models import CallRecord
 from crewlight.calls.slots import CallSlot, get_slot_start
 from crewlight.core.clock import get_current_time
 from crewlight.schedule.call_resolution import ShootDay
@@ -16,36 +16,43 @@ CALL_GRACE_PERIOD = datetime.timedelta(hours=4)
 _END_OF_DAY = CallSlot(datetime.time.min, is_next_day=True, location=None)
 
 
-@dataclass(frozen=True)
-class CallState:
+class CallHistory(NamedTuple):
+    """The values of a CallRecord. The defaults stand for a member who has no record."""
+
+    sent_slot: CallSlot | None = None
+    replaced_slot: CallSlot | None = None
+    confirmed_slot: CallSlot | None = None
+    sent_at: datetime.datetime | None = None
+    reminded_at: datetime.datetime | None = None
+
+
+class CallState(NamedTuple):
     """One member on one day. `slot` is their call in the live schedule, if they have one."""
 
     membership: Membership
     slot: CallSlot | None
-    record: CallRecord | None
+    history: CallHistory
 
     @property
     def is_confirmed(self) -> bool:
-        return bool(self.slot and self.record and self.record.confirmed_slot == self.slot)
+        return self.slot is not None and self.history.confirmed_slot == self.slot
 
     @property
     def known_slot(self) -> CallSlot | None:
         """The slot last sent, or else one that the member confirmed before any send."""
-        return (self.record.sent_slot or self.record.confirmed_slot) if self.record else None
+        return self.history.sent_slot or self.history.confirmed_slot
 
     @property
     def is_unsent(self) -> bool:
         if self.slot is None:
             return self.known_slot is not None
-        return self.record is None or self.record.sent_slot != self.slot
+        return self.history.sent_slot != self.slot
 
     @property
     def previous_slot(self) -> CallSlot | None:
         """The most recent other slot that the member confirmed or was sent."""
-        if self.record is None:
-            return None
-        history = (self.record.confirmed_slot, self.record.sent_slot, self.record.replaced_slot)
-        return next((slot for slot in history if slot and slot != self.slot), None)
+        slots = (self.history.confirmed_slot, self.history.sent_slot, self.history.replaced_slot)
+        return next((slot for slot in slots if slot and slot != self.slot), None)
 
     @property
     def is_awaiting_confirmation(self) -> bool:

@@ -8,7 +8,7 @@ from crewlight.calls.state import CALL_GRACE_PERIOD, CallState, DayState
 
 
 def build_own_call(day: DayState, call: CallState, slot: CallSlot) -> OwnCall:
-    record, starts_at = call.record, day.get_start(slot)
+    history, starts_at = call.history, day.get_start(slot)
     return OwnCall(
         shoot_id=day.shoot.id,
         shoot_title=day.shoot.title,
@@ -18,9 +18,7 @@ def build_own_call(day: DayState, call: CallState, slot: CallSlot) -> OwnCall:
         slot=slot,
         previous_slot=call.previous_slot,
         general_slot=day.general_slot,
-        changed_at=(
-            record.sent_at if record and record.replaced_slot and not call.is_unsent else None
-        ),
+        changed_at=history.sent_at if history.replaced_slot and not call.is_unsent else None,
         starts_at=starts_at,
         expires_at=starts_at + CALL_GRACE_PERIOD,
         is_confirmed=call.is_confirmed,
@@ -28,20 +26,20 @@ def build_own_call(day: DayState, call: CallState, slot: CallSlot) -> OwnCall:
 
 
 def _build_progress(day: DayState, viewer_id: UUID) -> CallProgress:
-    records = [call.record for call in day.calls if call.record]
+    histories = [call.history for call in day.calls]
     return CallProgress(
         called_count=sum(call.slot is not None for call in day.calls),
         confirmed_count=sum(call.is_confirmed for call in day.calls),
         unsent_count=sum(call.is_unsent for call in day.calls),
         remindable_count=len(day.list_remindable_calls(viewer_id)),
-        sent_at=max((record.sent_at for record in records if record.sent_at), default=None),
+        sent_at=max((history.sent_at for history in histories if history.sent_at), default=None),
         reminded_at=max(
-            (record.reminded_at for record in records if record.reminded_at), default=None
+            (history.reminded_at for history in histories if history.reminded_at), default=None
         ),
     )
 
 
-def build_call_day(day: DayState, viewer_id: UUID, *, can_edit: bool) -> CallDay:
+def build_call_day(day: DayState, viewer_id: UUID, *, has_progress: bool) -> CallDay:
     call = day.get_call(viewer_id)
     return CallDay(
         date=day.date,
@@ -52,5 +50,5 @@ def build_call_day(day: DayState, viewer_id: UUID, *, can_edit: bool) -> CallDay
         ends_at=day.ends_at,
         own_call=build_own_call(day, call, call.slot) if call.slot else None,
         own_cancelled_slot=None if call.slot else call.previous_slot,
-        progress=_build_progress(day, viewer_id) if can_edit else None,
+        progress=_build_progress(day, viewer_id) if has_progress else None,
     )

@@ -2,7 +2,8 @@ from datetime import datetime
 
 import pytest
 
-from tests.support.calls import get_call_day, get_own_call, send_call
+from dev.seed.context import format_relative_date
+from tests.support.calls import get_call_day, get_own_call, list_call_days, send_call
 from tests.support.schedule import create_entry, update_entry
 from tests.support.shoots import add_member, create_shoot
 from tests.support.users import create_user
@@ -97,6 +98,14 @@ async def test_day_shows_the_cancelled_call(owner, shoot, member, member_call):
 async def test_progress_is_for_editors_only(shoot, member, editor, general_call):
     assert (await get_call_day(member, shoot))["progress"] is None
     assert (await get_call_day(editor, shoot))["progress"]["called_count"] == 3
+
+
+async def test_past_day_has_the_own_call_but_no_progress(owner, shoot):
+    await create_entry(owner, shoot, date=format_relative_date(-5))
+
+    [day] = await list_call_days(owner, shoot)
+
+    assert (day["own_call"]["slot"]["call_time"], day["progress"]) == ("08:00", None)
 
 
 @pytest.mark.parametrize("path_template", ["/calls", "/shoots/{id}/calls"])

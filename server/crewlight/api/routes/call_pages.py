@@ -20,11 +20,12 @@ CONFIRMED_TITLE = LocalizedText(en="Call confirmed", fr="Convocation confirmée"
 CANCELLED_TITLE = LocalizedText(en="This call was cancelled", fr="Cette convocation est annulée")
 OUTDATED_TITLE = LocalizedText(en="Your call has changed", fr="Votre convocation a changé")
 OUTDATED_HINT = LocalizedText(
-    en="This link is out of date. Confirm the call above in the app or from the newest email.",
-    fr=(
-        "Ce lien n’est plus à jour. Confirmez la convocation ci-dessus dans l’app "
-        "ou depuis le dernier e-mail."
-    ),
+    en="This link is out of date. Your current call is shown above.",
+    fr="Ce lien n’est plus à jour. Votre convocation actuelle figure ci-dessus.",
+)
+CONFIRM_ELSEWHERE_HINT = LocalizedText(
+    en="Confirm it in the app or from the newest email.",
+    fr="Confirmez-la dans l’app ou depuis le dernier e-mail.",
 )
 INVALID_TITLE = LocalizedText(en="This link is no longer valid", fr="Ce lien n’est plus valable")
 INVALID_HINT = LocalizedText(
@@ -41,6 +42,8 @@ def _build_call_page(day: DayState, slot_digest: str, language: Language) -> Pag
     elif compute_slot_digest(call.slot) != slot_digest:
         title = OUTDATED_TITLE
         paragraphs.append(OUTDATED_HINT.translate(language))
+        if not call.is_confirmed:
+            paragraphs.append(CONFIRM_ELSEWHERE_HINT.translate(language))
     elif call.is_confirmed:
         title = CONFIRMED_TITLE
     else:
