@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/card';
 import { SkeletonBlock } from '@/components/ui/skeleton';
 
 export function UserCardsSkeleton() {
-  return Array.from({ length: 4 }, (_, index) => (
+  return Array.from({ length: 2 }, (_, index) => (
     <Card key={index} className="mb-3 gap-3">
       <View className="flex-row items-center gap-3">
         <SkeletonBlock className="size-14 rounded-full" />

@@ -4,5 +4,5 @@ import { Badge } from '@/components/ui/badge';
 
 export function WorkedWithBadge() {
   const { t } = useTranslation();
-  return <Badge tone="success" icon="people" label={t('network.workedWithYou')} />;
+  return <Badge tone="info" icon="people" label={t('network.workedWithYou')} />;
 }

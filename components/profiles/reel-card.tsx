@@ -27,7 +27,7 @@ export function ReelCard({ reel }: { reel: VideoLink }) {
         scheme="dark"
         className="aspect-video items-center justify-center overflow-hidden rounded-card"
       >
-        <Cover id={reel.url} genre="music_video" url={posterUrl} className="absolute inset-0" />
+        <Cover id={reel.url} genre="feature_film" url={posterUrl} className="absolute inset-0" />
         <View className="absolute inset-x-0 bottom-0 px-3.5 pb-3 pt-8">
           <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
           <Text variant="body-strong">

@@ -27,6 +27,25 @@ test('empty own profile', async ({ openApp, t }) => {
   await captureScreen(page, 'profiles/editor-gallery-empty');
 });
 
+test('uploaded photos', async ({ openApp, t }) => {
+  const page = await openApp(await createUser(), '/profile');
+  page.on('filechooser', (chooser) => chooser.setFiles('assets/icon.png'));
+  await clickButton(page, t('common.edit'));
+  await clickButton(page, t('profiles.photo.add'));
+  await findText(page, t('profiles.photo.change')).waitFor();
+  await captureScreen(page, 'profiles/editor-photo');
+  await clickButton(page, t('common.close'));
+  await findText(page, t('profiles.prompts.gallery.title')).click();
+  const pendingRoute = new Promise(
+    (resolve) => void page.route('**/users/me/photos', resolve, { times: 1 }),
+  );
+  await clickButton(page, t('profiles.gallery.add'));
+  const route = await pendingRoute;
+  await captureScreen(page, 'profiles/editor-gallery-uploading');
+  await route.continue();
+  await findText(page, t('profiles.gallery.noCaption')).waitFor();
+});
+
 test('profile editor', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/profile');
   await clickButton(page, t('common.edit'));
