@@ -29,6 +29,7 @@ function OwnProfileSections({ profile }: { profile: OwnProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const editProfile = () => navigation.navigate('ProfileEditor');
+  const editReel = () => navigation.navigate('ProfileEditor', { isReelFocused: true });
   const editGallery = () => navigation.navigate('GalleryEditor');
   const hasPhotos = profile.photos.length > 0;
 
@@ -51,7 +52,7 @@ function OwnProfileSections({ profile }: { profile: OwnProfile }) {
         {profile.demo_reel ? (
           <ReelCard reel={profile.demo_reel} />
         ) : (
-          <SectionPrompt section="reel" onPress={editProfile} />
+          <SectionPrompt section="reel" onPress={editReel} />
         )}
       </View>
       <OwnCvSection items={buildCvItems(profile)} />

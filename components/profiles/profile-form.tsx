@@ -14,7 +14,12 @@ import { useSaveProfile } from '@/hooks/profiles/use-save-profile';
 import { confirmDiscard } from '@/lib/feedback/confirmation-store';
 import { isDraftEmpty, type ProfileDraft } from '@/lib/profiles/profile-draft';
 
-export function ProfileForm({ storedDraft }: { storedDraft: ProfileDraft }) {
+interface ProfileFormProps {
+  storedDraft: ProfileDraft;
+  isReelFocused?: boolean;
+}
+
+export function ProfileForm({ storedDraft, isReelFocused }: ProfileFormProps) {
   const { t } = useTranslation();
   const { form, draft, discardDraft } = useProfileForm(storedDraft);
   const [isDraftRestored, setIsDraftRestored] = useState(!isDraftEmpty(storedDraft));
@@ -56,6 +61,7 @@ export function ProfileForm({ storedDraft }: { storedDraft: ProfileDraft }) {
         label={t('profiles.reel.title')}
         hint={t('profiles.reel.hint')}
         placeholder={t('profiles.reel.placeholder')}
+        autoFocus={isReelFocused}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
