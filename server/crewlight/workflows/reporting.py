@@ -6,12 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.documents.queries import require_document
 from crewlight.follows.service import require_visible_user
+from crewlight.listings.queries import get_listing_detail
 from crewlight.moderation.models import ReportTargetType
 from crewlight.moderation.reports import ReportTarget, save_report
 from crewlight.moderation.schemas import ReportCreate
-from crewlight.positions.errors import PositionNotFoundError
-from crewlight.positions.models import Position
-from crewlight.shoots.permissions import require_member, require_viewer
+from crewlight.shoots.models import Shoot
+from crewlight.shoots.permissions import require_member
 
 
 async def _require_profile(session: AsyncSession, user_id: UUID, reporter_id: UUID) -> ReportTarget:
@@ -22,11 +22,9 @@ async def _require_profile(session: AsyncSession, user_id: UUID, reporter_id: UU
 async def _require_listing(
     session: AsyncSession, position_id: UUID, reporter_id: UUID
 ) -> ReportTarget:
-    position = await session.get(Position, position_id)
-    if position is None:
-        raise PositionNotFoundError
-    shoot = (await require_viewer(session, position.shoot_id, reporter_id)).shoot
-    return ReportTarget(position.title, author_id=shoot.owner_id, shoot_id=shoot.id)
+    listing = await get_listing_detail(session, position_id, reporter_id)
+    shoot = await session.get_one(Shoot, listing.shoot_id)
+    return ReportTarget(listing.title, author_id=shoot.owner_id, shoot_id=shoot.id)
 
 
 async def _require_document(

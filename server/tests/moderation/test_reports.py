@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.accounts import post_deletion
 from tests.support.documents import create_document
-from tests.support.positions import create_position
+from tests.support.positions import create_application, create_position
 from tests.support.shoots import create_shoot
 
 
@@ -27,6 +27,13 @@ async def test_listing_report_names_owner_and_shoot(user, owner, shoot, position
     output = await run_cli("list-reports")
     assert f"account_id   {owner.id}" in output
     assert f"shoot_id     {shoot['id']}" in output
+
+
+async def test_applicant_can_report_listing_of_archived_shoot(user, owner, shoot, position):
+    await create_application(user, position)
+    await owner.post(f"/shoots/{shoot['id']}/archive")
+
+    assert (await post_report(user, "listing", position["id"])).status_code == 204
 
 
 async def test_document_report_names_uploader_after_deletion(member, editor, shoot, run_cli):
