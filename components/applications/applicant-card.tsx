@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { ApplicationBadge } from '@/components/applications/application-badge';
 import { DecisionButtons } from '@/components/applications/decision-buttons';
+import { WorkedWithBadge } from '@/components/network/worked-with-badge';
 import { UserRow } from '@/components/profiles/user-row';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
@@ -38,9 +39,7 @@ export function ApplicantCard({ application, position }: ApplicantCardProps) {
                 label={t('applications.received.wrappedCount', { count: wrappedCount })}
               />
             )}
-            {application.has_worked_with_viewer && (
-              <Badge tone="info" label={t('applications.received.workedWithYou')} />
-            )}
+            {application.has_worked_with_viewer && <WorkedWithBadge />}
           </View>
         )}
         {message !== '' && <Text selectable>{message}</Text>}
