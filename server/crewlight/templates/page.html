@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
+    <meta name="theme-color" content="#1B2B57">
     <meta name="robots" content="noindex">
     <meta property="og:site_name" content="Crewlight">
     <meta property="og:title" content="{{ page.title }}">
@@ -14,11 +15,13 @@
       main { width: 100%; max-width: 400px; padding: 24px; border-radius: 26px; background: #0B0E17; box-shadow: 0 24px 60px #0B0E1780; overflow-wrap: anywhere; }
       header { display: flex; align-items: center; gap: 8px; margin-bottom: 28px; font-weight: 700; }
       h1 { margin: 4px 0 10px; font-size: 28px; line-height: 1.15; font-weight: 800; letter-spacing: -.02em; }
-      p { margin-top: 4px; color: #A0A7B9; }
+      p { margin-top: 4px; }
+      .hint { margin-top: 16px; padding-top: 16px; border-top: 1px solid #232A3D; color: #A0A7B9; font-size: 14px; }
       .overline { color: #FFC75E; font-size: 12px; font-weight: 600; letter-spacing: .06em; text-transform: uppercase; }
       .highlight { margin: 8px 0; color: #FFFFFF; font-size: 52px; line-height: 1; font-weight: 800; }
       .actions { display: grid; gap: 10px; margin-top: 24px; }
       .button { display: block; width: 100%; padding: 15px; border: 0; border-radius: 14px; background: #232A3D; color: inherit; font: inherit; font-weight: 600; text-align: center; text-decoration: none; cursor: pointer; }
+      .button:active { opacity: .7; }
       .button:first-child { background: #FFB938; color: #141A2E; }
     </style>
   </head>
@@ -31,6 +34,8 @@
       {% for paragraph in page.paragraphs %}
       <p>{{ paragraph }}</p>
       {% endfor %}
+      {% if page.hints | default(false) %}<p class="hint">{{ page.hints | join(' ') }}</p>{% endif %}
+      {% if page.submit_label or links %}
       <div class="actions">
         {% if page.submit_label %}
         <form method="post"><button class="button">{{ page.submit_label }}</button></form>
@@ -39,6 +44,7 @@
         <a class="button" href="{{ url }}">{{ label }}</a>
         {% endfor %}
       </div>
+      {% endif %}
     </main>
   </body>
 </html>
