@@ -18,6 +18,9 @@ from crewlight.users.errors import ProfileRequiredError
 
 async def open_transaction(request: Request) -> AsyncIterator[AsyncSession]:
     async with request.app.state.session_factory() as session:
+        if request.method == "GET":
+            # A GET writes nothing, so it needs no BEGIN and COMMIT round trips.
+            await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
         try:
             yield session
         except ApiError as error:

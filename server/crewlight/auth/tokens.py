@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -41,7 +42,9 @@ def encode_token(token_type: TokenType, account_id: UUID, auth_session_id: UUID)
     return jwt.encode(payload, get_signing_key(), ALGORITHM)
 
 
-def decode_token(token_type: TokenType, token: str) -> TokenClaims:
+# A client repeats one token on every request. A rejection raises, so it is never cached.
+@lru_cache(maxsize=10_000)
+def _verify_token(token_type: TokenType, token: str) -> TokenClaims:
     try:
         payload = jwt.decode(token, get_signing_key(), algorithms=[ALGORITHM], audience=token_type)
     except jwt.InvalidTokenError as error:
@@ -51,3 +54,10 @@ def decode_token(token_type: TokenType, token: str) -> TokenClaims:
         auth_session_id=UUID(payload["sid"]),
         expires_at=datetime.fromtimestamp(payload["exp"], UTC),
     )
+
+
+def decode_token(token_type: TokenType, token: str) -> TokenClaims:
+    claims = _verify_token(token_type, token)
+    if claims.expires_at <= get_current_time():
+        raise NotAuthenticatedError
+    return claims

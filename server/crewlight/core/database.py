@@ -13,8 +13,9 @@ SessionFactory = async_sessionmaker[AsyncSession]
 def create_engine() -> AsyncEngine:
     return create_async_engine(
         get_settings().sqlalchemy_url,
-        pool_size=10,
-        max_overflow=5,
+        pool_size=15,
+        # An overflow connection is closed after use, so a burst would keep opening new ones.
+        max_overflow=0,
         pool_pre_ping=True,
         # Bound parameters include password hashes and tokens, which must not reach the logs.
         hide_parameters=True,

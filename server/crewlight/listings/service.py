@@ -2,11 +2,11 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Text, cast, delete, exists, func, insert, select
+from sqlalchemy import RowMapping, Text, bindparam, cast, delete, exists, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.catalog.service import CURRENCIES, TRADES
-from crewlight.core.search import build_search_vector, normalize_search_text
+from crewlight.core.search import build_search_text, convert_to_vector, normalize_search_text
 from crewlight.listings.models import Listing
 from crewlight.positions.models import Position
 from crewlight.positions.predicates import is_listed
@@ -35,6 +35,11 @@ SOURCE_COLUMNS = (
     Shoot.region,
 )
 SOURCE_HASH = func.md5(cast(func.row(*SOURCE_COLUMNS), Text))
+INSERT_LISTING = (
+    insert(Listing)
+    .values(search_vector=convert_to_vector(bindparam("search_text")))
+    .execution_options(render_nulls=True)
+)
 
 
 def build_sort_key(text: str) -> str:
@@ -60,7 +65,7 @@ def _build_listing_values(source: RowMapping) -> dict[str, object]:
         "shoot_title_sort_key": build_sort_key(shoot_title),
         "rate_group": _get_rate_group(source["day_rate"], source["currency"]),
         "negated_day_rate": -(source["day_rate"] or 0),
-        "search_vector": build_search_vector(
+        "search_text": build_search_text(
             source["title"], description, shoot_title, city, trade.search_text
         ),
     }
@@ -82,4 +87,4 @@ async def refresh_listings(session: AsyncSession, shoot_ids: Sequence[UUID]) -> 
         listed_positions.where(~exists().where(is_same_position))
     )
     if rows := [_build_listing_values(source) for source in missing_positions.mappings()]:
-        await session.execute(insert(Listing).values(rows))
+        await session.execute(INSERT_LISTING, rows)
