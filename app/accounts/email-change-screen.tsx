@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField, PasswordField } from '@/components/auth/credential-fields';
-import { SettingsRow } from '@/components/settings/settings-section';
+import { SettingsRow } from '@/components/settings/settings-row';
 import { RowGroup } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { useChangeEmail } from '@/hooks/accounts/use-account-changes';

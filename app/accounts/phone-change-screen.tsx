@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow } from '@/components/settings/settings-section';
+import { SettingsRow } from '@/components/settings/settings-row';
 import { RowGroup } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { TextField } from '@/components/ui/form/text-field';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FilterChips } from '@/components/listings/filter-chips';
+import { ListingFilterChips } from '@/components/listings/listing-filter-chips';
 import { ListingList } from '@/components/listings/listing-list';
 import { ListingSearchBar } from '@/components/listings/listing-search-bar';
 import { NotificationBell } from '@/components/notifications/notification-bell';
@@ -20,7 +20,7 @@ export function ListingsScreen() {
       <TabHeader title={t('common.tabs.Listings')} actions={<NotificationBell />} />
       <QueryBanner query={query} className="mx-4 mb-2 mt-1" />
       <ListingSearchBar sort={sort} />
-      <FilterChips filters={filters} />
+      <ListingFilterChips filters={filters} />
       <ListingList query={query} filters={filters} sort={sort} />
     </Screen>
   );

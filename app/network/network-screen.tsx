@@ -2,80 +2,59 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TradeAndRegionChips } from '@/components/catalog/trade-and-region-chips';
 import { NetworkEmptyState } from '@/components/network/network-empty-state';
 import { UserCard } from '@/components/network/user-card';
 import { UserCardsSkeleton } from '@/components/network/user-cards-skeleton';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { ChipRow } from '@/components/ui/chip';
-import { OptionFilterChip } from '@/components/ui/filter-chip';
-import { QueryList } from '@/components/ui/query-list';
+import { QueryBanner } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
+import { SearchResultList } from '@/components/ui/search-result-list';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { useCatalogOptions } from '@/hooks/catalog/use-catalog-options';
+import { useNetworkFilters } from '@/hooks/network/use-network-filters';
 import { useUserSearch } from '@/hooks/network/use-network-users';
-import { useDebouncedValue } from '@/hooks/query/use-debounced-value';
 import { NetworkScope } from '@/lib/api/generated/api.schemas';
+import { hasActiveFilter } from '@/lib/query/search-filters';
 
 export function NetworkScreen() {
   const { t } = useTranslation();
-  const { regionOptions, tradeOptions } = useCatalogOptions();
   const [scope, setScope] = useState<NetworkScope>('everyone');
-  const [searchText, setSearchText] = useState('');
-  const [trades, setTrades] = useState<string[]>([]);
-  const [regions, setRegions] = useState<string[]>([]);
-  const params = { scope, q: useDebouncedValue(searchText.trim()), trade: trades, region: regions };
-  const query = useUserSearch(params);
+  const { searchText, filters, updateFilters, clearFilters } = useNetworkFilters();
+  const query = useUserSearch(filters, scope);
   const scopeOptions = Object.values(NetworkScope).map((value) => ({
     value,
     label: t(`network.scopes.${value}.label`),
   }));
 
-  function clearFilters(): void {
-    setSearchText('');
-    setTrades([]);
-    setRegions([]);
-  }
-
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Network')} actions={<NotificationBell />} />
+      <QueryBanner query={query} className="mx-4 mb-2 mt-1" />
       <View className="gap-2.5 px-4 pb-1.5 pt-1">
         <SegmentedControl options={scopeOptions} value={scope} onChange={setScope} />
         <View className="flex-row">
           <SearchField
             placeholder={t('network.searchPlaceholder')}
             value={searchText}
-            onChangeText={setSearchText}
+            onChangeText={(q) => updateFilters({ q })}
           />
         </View>
       </View>
       <ChipRow>
-        <OptionFilterChip
-          label={t('network.trade')}
-          options={tradeOptions}
-          values={trades}
-          onChange={setTrades}
-        />
-        <OptionFilterChip
-          label={t('network.region')}
-          options={regionOptions}
-          values={regions}
-          onChange={setRegions}
-        />
+        <TradeAndRegionChips filters={filters} onChange={updateFilters} />
       </ChipRow>
-      <QueryList
-        // Each search starts at the top of its results.
-        key={JSON.stringify(params)}
+      <SearchResultList
         query={query}
-        items={query.data}
+        searchParams={{ filters, scope }}
         renderItem={(user) => <UserCard user={user} />}
         skeleton={<UserCardsSkeleton />}
         empty={
           <NetworkEmptyState
             scope={scope}
-            hasFilters={params.q !== '' || trades.length > 0 || regions.length > 0}
+            hasFilters={hasActiveFilter(filters)}
             onClearFilters={clearFilters}
             onShowEveryone={() => setScope('everyone')}
           />

@@ -9,11 +9,8 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionedRow } from '@/components/ui/sectioned-row';
 import { SkeletonRows } from '@/components/ui/skeleton';
-import {
-  useMarkAllRead,
-  useNotifications,
-  useUnreadCount,
-} from '@/hooks/notifications/use-notifications';
+import { useMarkAllRead } from '@/hooks/notifications/use-notification-mutations';
+import { useNotifications, useUnreadCount } from '@/hooks/notifications/use-notifications';
 import type { NotificationItem } from '@/lib/api/generated/api.schemas';
 import type { ScreenProps } from '@/lib/navigation/routes';
 

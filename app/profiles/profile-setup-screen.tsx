@@ -7,7 +7,7 @@ import { FormScreen } from '@/components/ui/form/form-screen';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
-import { useSetUpProfile } from '@/hooks/profiles/use-own-profile';
+import { useSetUpProfile } from '@/hooks/profiles/use-save-profile';
 import { profileSetupFormSchema } from '@/lib/profiles/profile-form';
 import { signOut } from '@/lib/session/sign-out';
 

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { FieldRow } from '@/components/ui/form/field-row';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { PickerField } from '@/components/ui/form/picker-field';
 import { TextField } from '@/components/ui/form/text-field';
@@ -63,23 +63,21 @@ export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>) {
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('year')}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <TextField
           control={control}
           name="year"
           label={t('profiles.project.year')}
           inputMode="numeric"
           returnKeyType="done"
-          className="flex-[2]"
         />
         <PickerField
           control={control}
           name="genre"
           label={t('profiles.project.genre')}
           options={genreOptions}
-          className="flex-[3]"
         />
-      </View>
+      </FieldRow>
     </FormScreen>
   );
 }

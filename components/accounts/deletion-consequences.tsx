@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { SettingsRow } from '@/components/settings/settings-row';
 import { RowGroup } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
 
 const CONSEQUENCES = [
   { key: 'deleted', icon: 'trash-outline', tone: 'danger' },
@@ -15,9 +14,10 @@ export function DeletionConsequences() {
   return (
     <RowGroup>
       {CONSEQUENCES.map(({ key, icon, tone }) => (
-        <ListRow
+        <SettingsRow
           key={key}
-          leading={<IconTile icon={icon} tone={tone} size={36} />}
+          icon={icon}
+          tone={tone}
           title={t(`accounts.deletion.${key}.title`)}
           subtitle={t(`accounts.deletion.${key}.text`)}
         />

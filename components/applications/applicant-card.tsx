@@ -36,7 +36,7 @@ export function ApplicantCard({ application, position }: ApplicantCardProps) {
               <Badge
                 tone="success"
                 icon="film"
-                label={t('applications.received.wrappedCount', { count: wrappedCount })}
+                label={t('profiles.wrappedShootCount', { count: wrappedCount })}
               />
             )}
             {application.has_worked_with_viewer && <WorkedWithBadge />}

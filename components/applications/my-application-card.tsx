@@ -14,7 +14,6 @@ import type { MyApplication } from '@/lib/api/generated/api.schemas';
 import { getApplicationState } from '@/lib/applications/application-state';
 import { formatDateRange, formatRelativeTime } from '@/lib/format/dates';
 import { formatDayRate } from '@/lib/format/money';
-import { joinDetails } from '@/lib/format/text';
 import { isShootActive } from '@/lib/shoots/permissions';
 
 export function MyApplicationCard({ application }: { application: MyApplication }) {
@@ -27,6 +26,7 @@ export function MyApplicationCard({ application }: { application: MyApplication 
   );
   const state = getApplicationState(application, position);
   const isActive = (state === 'pending' || state === 'accepted') && isShootActive(shoot);
+  const canWithdraw = application.status === 'pending' && isShootActive(shoot);
 
   function openTarget(): void {
     if (state === 'accepted') navigation.navigate('Shoot', { shootId: shoot.id });
@@ -37,7 +37,7 @@ export function MyApplicationCard({ application }: { application: MyApplication 
     <Card className="mb-3 py-0">
       <ListRow
         title={position.title}
-        subtitle={joinDetails(shoot.title, formatDateRange(shoot.start_date, shoot.end_date))}
+        subtitle={`${shoot.title}\n${formatDateRange(shoot.start_date, shoot.end_date)}`}
         leading={
           <Cover
             id={shoot.id}
@@ -63,10 +63,11 @@ export function MyApplicationCard({ application }: { application: MyApplication 
             {t(`applications.mine.stateNotes.${state}`, {
               time: formatRelativeTime(application.created_at),
               rate: formatDayRate(position),
+              context: canWithdraw ? 'withdrawable' : undefined,
             })}
           </Text>
         </View>
-        {application.status === 'pending' && isShootActive(shoot) && (
+        {canWithdraw && (
           <Button
             isCompact
             variant="secondary"

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { MyApplicationCard } from '@/components/applications/my-application-card';
@@ -7,20 +6,18 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useMyApplications } from '@/hooks/applications/use-applications';
-import { invalidateKeys } from '@/lib/query/query-client';
+import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import { queryKeys } from '@/lib/query/query-keys';
 
 export function MyApplicationList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const query = useMyApplications();
   // A pull also refreshes the pending count above the list.
-  const refetch = () => invalidateKeys(queryClient, [queryKeys.myApplications]);
+  const query = useCombinedRefetch(useMyApplications(), [queryKeys.myApplications]);
 
   return (
     <QueryList
-      query={{ ...query, refetch }}
+      query={query}
       items={query.data}
       renderItem={(application) => <MyApplicationCard application={application} />}
       skeleton={<SkeletonRows leadingClassName="size-[52px] rounded-thumbnail" />}

@@ -1,22 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
+import { SwitchField } from '@/components/ui/form/switch-field';
 import { TextField } from '@/components/ui/form/text-field';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
-import { SwitchRow } from '@/components/ui/switch-row';
+import { useCreateApplication } from '@/hooks/applications/use-create-application';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
-import { useCreateApplication } from '@/hooks/listings/use-create-application';
 import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
 import type { ListingDetail, ListingOwner, OwnProfile } from '@/lib/api/generated/api.schemas';
 import { limits } from '@/lib/api/generated/limits';
+import { applicationFormSchema } from '@/lib/applications/application-form';
 import { formatDateRange } from '@/lib/format/dates';
 import { getFirstName, joinDetails } from '@/lib/format/text';
-import { applicationFormSchema } from '@/lib/listings/application-form';
+import { countVisibleCvItems } from '@/lib/profiles/cv-items';
 
 interface ApplySheetProps {
   listing: ListingDetail;
@@ -31,7 +32,6 @@ export function ApplySheet({ listing, owner, onClose }: ApplySheetProps) {
     resolver: zodResolver(applicationFormSchema),
     defaultValues: { message: '', is_contact_shared: false },
   });
-  const contactField = useController({ control: form.control, name: 'is_contact_shared' }).field;
   const { mutateAsync: createApplication } = useCreateApplication(listing.id);
   const submitForm = useFormSubmit(form, (values) => createApplication(values).then(onClose));
   const ownerName = getFirstName(owner.display_name);
@@ -46,22 +46,22 @@ export function ApplySheet({ listing, owner, onClose }: ApplySheetProps) {
       hasUnsavedChanges={form.formState.dirtyFields.message}
       onClose={onClose}
     >
-      <ProfileSummary profile={profile} />
+      <AttachedProfile profile={profile} />
       <TextField
         multiline
         control={form.control}
         name="message"
         label={t('listings.apply.message', { name: ownerName })}
-        placeholder={t('listings.apply.messagePlaceholder')}
+        placeholder={t(`listings.apply.messagePlaceholders.${listing.kind}`)}
         maxLength={limits.ApplicationCreate.message.max}
       />
-      <SwitchRow
-        title={t('listings.apply.shareContact', { name: ownerName })}
-        subtitle={t(
+      <SwitchField
+        control={form.control}
+        name="is_contact_shared"
+        label={t('listings.apply.shareContact', { name: ownerName })}
+        hint={t(
           profile.phone ? 'listings.apply.sharesPhoneAndEmail' : 'listings.apply.sharesEmail',
         )}
-        value={contactField.value}
-        onChange={contactField.onChange}
       />
       <Button
         label={t('listings.apply.submit')}
@@ -72,14 +72,13 @@ export function ApplySheet({ listing, owner, onClose }: ApplySheetProps) {
   );
 }
 
-function ProfileSummary({ profile }: { profile: OwnProfile }) {
+function AttachedProfile({ profile }: { profile: OwnProfile }) {
   const { t } = useTranslation();
-  const visibleEntries = profile.cv_entries.filter((entry) => !entry.is_hidden);
-  const cvItemCount = visibleEntries.length + profile.manual_projects.length;
+  const cvItemCount = countVisibleCvItems(profile);
   const photoCount = profile.photos.length;
   const contents = joinDetails(
     profile.demo_reel && t('listings.apply.demoReel'),
-    cvItemCount > 0 && t('listings.apply.cvItemCount', { count: cvItemCount }),
+    cvItemCount > 0 && t('profiles.cv.itemCount', { count: cvItemCount }),
     photoCount > 0 && t('listings.apply.photoCount', { count: photoCount }),
   );
   return (

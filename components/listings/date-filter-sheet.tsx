@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { DateTimeField } from '@/components/ui/form/date-time-field';
+import { FieldRow } from '@/components/ui/form/field-row';
 import { Sheet } from '@/components/ui/sheet';
 import { buildUpcomingRange, type DateFilter, dateFilterSchema } from '@/lib/listings/date-filter';
 
@@ -45,13 +46,12 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
           />
         ))}
       </View>
-      <View className="flex-row gap-3">
+      <FieldRow>
         <DateTimeField
           control={control}
           name="date_from"
           mode="date"
           label={t('listings.dates.from')}
-          className="flex-1"
         />
         <DateTimeField
           control={control}
@@ -59,9 +59,8 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
           mode="date"
           label={t('listings.dates.to')}
           suggestedValue={firstDate}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <View className="mt-2 flex-row gap-2">
         <Button variant="secondary" label={t('common.clear')} onPress={() => applyRange({})} />
         <Button

@@ -35,7 +35,7 @@ export function ListingAbout({ listing }: { listing: ListingDetail }) {
             user={owner}
             detail={
               owner.wrapped_shoot_count > 0
-                ? t('listings.detail.shootsWrapped', { count: owner.wrapped_shoot_count })
+                ? t('profiles.wrappedShootCount', { count: owner.wrapped_shoot_count })
                 : undefined
             }
           />

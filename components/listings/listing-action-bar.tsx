@@ -56,7 +56,11 @@ function PrimaryAction({ listing, detail, isLoading, onApply }: PrimaryActionPro
       <Button
         label={t('listings.detail.seeApplicants')}
         onPress={() =>
-          navigation.navigate('Shoot', { shootId: listing.shoot_id, tab: 'positions' })
+          navigation.navigate(
+            'Shoot',
+            { shootId: listing.shoot_id, tab: 'positions' },
+            { pop: true },
+          )
         }
       />
     );

@@ -32,8 +32,9 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
           className="size-12 rounded-thumbnail min-[360px]:size-[68px]"
         />
         <View className="flex-1 gap-1">
-          <View className="flex-row items-start gap-2">
-            <View className="flex-1 gap-0.5">
+          {/* A wide rate wraps below the title instead of breaking its words. */}
+          <View className="flex-row flex-wrap items-start justify-end gap-x-2">
+            <View className="grow basis-[108px] gap-0.5">
               <Text variant="heading" numberOfLines={2}>
                 {listing.title}
               </Text>

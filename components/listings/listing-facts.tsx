@@ -8,7 +8,8 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/theme';
 import { useCatalog } from '@/hooks/catalog/use-catalog';
-import { formatDate, formatDateRange, formatRelativeTime } from '@/lib/format/dates';
+import { formatDateRange, formatRelativeTime } from '@/lib/format/dates';
+import { formatShortDay } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
 import type { ListingContent } from '@/lib/listings/listing';
 
@@ -23,8 +24,7 @@ export function ListingFacts({ listing, detail }: ListingContent) {
         icon="calendar-clear-outline"
         title={formatDateRange(listing.start_date, listing.end_date, 'long')}
         subtitle={
-          detail &&
-          t('listings.detail.neededFrom', { date: formatDate(detail.available_from, 'EEE d MMM') })
+          detail && t('listings.detail.neededFrom', { date: formatShortDay(detail.available_from) })
         }
         badge={isViewerFree && <Badge tone="success" label={t('listings.detail.free')} />}
       />

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RadioSheet } from '@/components/listings/radio-sheet';
 import { IconButton } from '@/components/ui/icon-button';
+import { RadioSheet } from '@/components/ui/radio-sheet';
 import { SearchField } from '@/components/ui/search-field';
 import { useDebouncedValue } from '@/hooks/query/use-debounced-value';
 import { ListingSort } from '@/lib/api/generated/api.schemas';

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { LinkButton } from '@/components/ui/link-button';
-import { clearFilters, hasActiveFilter, type ListingFilters } from '@/lib/listings/filter-store';
+import { clearFilters, type ListingFilters } from '@/lib/listings/filter-store';
+import { hasActiveFilter } from '@/lib/query/search-filters';
 
 export function ListingsEmptyState({ filters }: { filters: ListingFilters }) {
   const { t } = useTranslation();
@@ -15,12 +16,19 @@ export function ListingsEmptyState({ filters }: { filters: ListingFilters }) {
 
   if (!hasActiveFilter(filters)) {
     return (
-      <EmptyState
-        icon="briefcase-outline"
-        title={t('listings.empty.title')}
-        message={t('listings.empty.message')}
-        action={matchPrefsAction}
-      />
+      <>
+        <EmptyState
+          icon="briefcase-outline"
+          title={t('listings.empty.title')}
+          message={t('listings.empty.message')}
+          action={matchPrefsAction}
+        />
+        <LinkButton
+          label={t('listings.empty.createShoot')}
+          onPress={() => navigation.navigate('ShootEditor', {})}
+          className="-mt-4"
+        />
+      </>
     );
   }
   return (

@@ -59,7 +59,7 @@ export function UserCard({ user }: { user: NetworkUser }) {
         {(user.cv_item_count > 0 || user.has_worked_with) && (
           <View className="flex-row flex-wrap gap-1.5">
             {user.cv_item_count > 0 && (
-              <Badge label={t('network.creditCount', { count: user.cv_item_count })} />
+              <Badge label={t('profiles.cv.itemCount', { count: user.cv_item_count })} />
             )}
             {user.has_worked_with && <WorkedWithBadge />}
           </View>

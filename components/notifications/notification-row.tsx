@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { NOTIFICATION_ICONS } from '@/constants/notification-types';
-import { useOpenNotification } from '@/hooks/notifications/use-notifications';
+import { useOpenNotification } from '@/hooks/notifications/use-notification-mutations';
 import type { NotificationItem } from '@/lib/api/generated/api.schemas';
 import { formatRelativeTime } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';

@@ -43,7 +43,11 @@ export function PositionCard({ shoot, position, isExpanded, onToggle }: Position
             <View className="grow basis-44">
               <Text variant="heading">{position.title}</Text>
               <Text variant="small" color="content-muted">
-                {joinDetails(formatDayRate(position), filledText)}
+                {joinDetails(
+                  position.kind === 'casting' && t('positions.kinds.casting'),
+                  formatDayRate(position),
+                  filledText,
+                )}
               </Text>
             </View>
             <PositionBadge position={position} />

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PositionTermsFields } from '@/components/positions/position-terms-fields';
@@ -36,6 +36,7 @@ export function PositionForm({ shoot, savedPosition }: PositionFormProps) {
     defaultValues: buildPositionFormValues(shoot, savedPosition),
   });
   const { control } = form;
+  const kind = useWatch({ control, name: 'kind' });
   useSuggestedTitle(form);
   const submitForm = useFormSubmit(form, useSavePosition(shoot.id, savedPosition?.id).mutateAsync);
   const kindOptions = Object.values(PositionKind).map((value) => ({
@@ -79,7 +80,7 @@ export function PositionForm({ shoot, savedPosition }: PositionFormProps) {
         control={control}
         name="description"
         label={t('positions.editor.description')}
-        placeholder={t('positions.editor.descriptionPlaceholder')}
+        placeholder={t(`positions.editor.descriptionPlaceholders.${kind}`)}
         maxLength={fieldLimits.description.max}
       />
     </FormScreen>

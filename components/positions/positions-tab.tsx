@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { PositionCard } from '@/components/positions/position-card';
@@ -9,20 +8,18 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { useExpandedPositions } from '@/hooks/positions/use-expanded-positions';
 import { usePositions } from '@/hooks/positions/use-positions';
+import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { canManagePositions } from '@/lib/positions/permissions';
-import { invalidateKeys } from '@/lib/query/query-client';
 import { buildShootKey } from '@/lib/query/query-keys';
 
 export function PositionsTab({ shoot }: { shoot: ShootDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const query = usePositions(shoot.id);
+  // A pull also refreshes the applicants of expanded positions.
+  const query = useCombinedRefetch(usePositions(shoot.id), [buildShootKey(shoot.id)]);
   const { expandedIds, togglePosition } = useExpandedPositions(query.data);
   const canManage = canManagePositions(shoot);
-  // A pull also refreshes the applicants of expanded positions.
-  const refetch = () => invalidateKeys(queryClient, [buildShootKey(shoot.id)]);
   const addAction = {
     label: t('positions.list.add'),
     onPress: () => navigation.navigate('PositionEditor', { shootId: shoot.id }),
@@ -30,7 +27,7 @@ export function PositionsTab({ shoot }: { shoot: ShootDetail }) {
 
   return (
     <QueryList
-      query={{ ...query, refetch }}
+      query={query}
       items={query.data}
       header={canManage && query.data?.length ? <UnlistedNotice shoot={shoot} /> : undefined}
       renderItem={(position) => (

@@ -20,7 +20,7 @@ export function UnlistedNotice({ shoot }: { shoot: ShootDetail }) {
     );
   }
   if (shoot.status !== 'draft') return null;
-  const publishAction = { label: t('shoots.publish.action'), onPress: requestTransition };
+  const publishAction = { label: t('positions.list.publish'), onPress: requestTransition };
   return (
     <Notice
       icon="eye-off-outline"

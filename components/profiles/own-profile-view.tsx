@@ -2,15 +2,14 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GalleryGrid } from '@/components/profiles/gallery-grid';
 import { OwnCvSection } from '@/components/profiles/own-cv-section';
+import { OwnGallerySection } from '@/components/profiles/own-gallery-section';
 import { ProfileSkeleton } from '@/components/profiles/profile-skeleton';
 import { ProfileSummary } from '@/components/profiles/profile-summary';
 import { ReelCard } from '@/components/profiles/reel-card';
 import { SectionPrompt } from '@/components/profiles/section-prompt';
 import { Button } from '@/components/ui/button';
 import { QueryScrollView } from '@/components/ui/query-scroll-view';
-import { SectionHeader } from '@/components/ui/section-header';
 import { useOwnProfileQuery } from '@/hooks/profiles/use-own-profile';
 import type { OwnProfile } from '@/lib/api/generated/api.schemas';
 import { buildCvItems } from '@/lib/profiles/cv-items';
@@ -30,8 +29,6 @@ function OwnProfileSections({ profile }: { profile: OwnProfile }) {
   const navigation = useNavigation();
   const editProfile = () => navigation.navigate('ProfileEditor');
   const editReel = () => navigation.navigate('ProfileEditor', { isReelFocused: true });
-  const editGallery = () => navigation.navigate('GalleryEditor');
-  const hasPhotos = profile.photos.length > 0;
 
   return (
     <View className="gap-1">
@@ -56,19 +53,7 @@ function OwnProfileSections({ profile }: { profile: OwnProfile }) {
         )}
       </View>
       <OwnCvSection items={buildCvItems(profile)} />
-      <View>
-        <SectionHeader
-          title={t('profiles.gallery.title')}
-          action={
-            hasPhotos ? { label: t('profiles.gallery.manage'), onPress: editGallery } : undefined
-          }
-        />
-        {hasPhotos ? (
-          <GalleryGrid photos={profile.photos} />
-        ) : (
-          <SectionPrompt section="gallery" onPress={editGallery} />
-        )}
-      </View>
+      <OwnGallerySection photos={profile.photos} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { DirectInviteSheet } from '@/components/invites/direct-invite-sheet';
 import { ReportSheet } from '@/components/moderation/report-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
-import { useBlockUser } from '@/hooks/moderation/use-block-user';
+import { useBlockUser } from '@/hooks/moderation/use-block-mutations';
 import type { UserSummary } from '@/lib/api/generated/api.schemas';
 
 export function ProfileMenu({ user }: { user: UserSummary }) {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SettingsRow, SettingsSection } from '@/components/settings/settings-section';
+import { SettingsRow } from '@/components/settings/settings-row';
+import { SettingsSection } from '@/components/settings/settings-section';
 import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
 import { joinDetails } from '@/lib/format/text';
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineStorageRow } from '@/components/offline/offline-storage-row';
 import { LanguageSheet } from '@/components/settings/language-sheet';
-import { SettingsRow, SettingsSection } from '@/components/settings/settings-section';
+import { SettingsRow } from '@/components/settings/settings-row';
+import { SettingsSection } from '@/components/settings/settings-section';
 import { getAppLanguage } from '@/lib/i18n/i18n';
 import { LANGUAGE_NAMES } from '@/lib/settings/language-store';
 

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SettingsRow } from '@/components/settings/settings-section';
+import { SettingsRow } from '@/components/settings/settings-row';
 import { RowGroup } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

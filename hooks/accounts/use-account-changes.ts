@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useContactMutation } from '@/hooks/accounts/use-contact-mutation';
+import { useProfileMutation } from '@/hooks/profiles/use-profile-mutation';
 import { changeEmail, changePassword, deleteAccount } from '@/lib/api/generated/accounts';
 import type {
   EmailChange,
@@ -14,12 +14,12 @@ import { endSession } from '@/lib/session/session-store';
 
 export function useChangeEmail(): UseMutationResult<unknown, Error, EmailChange> {
   const { t } = useTranslation();
-  return useContactMutation((change) => changeEmail(change), t('accounts.emailChange.done'));
+  return useProfileMutation((change) => changeEmail(change), t('accounts.emailChange.done'));
 }
 
 export function useChangePhone(): UseMutationResult<unknown, Error, { phone: string }> {
   const { t } = useTranslation();
-  return useContactMutation((change) => updateProfile(change), t('accounts.phoneChange.done'));
+  return useProfileMutation((change) => updateProfile(change), t('accounts.phoneChange.done'));
 }
 
 export function useChangePassword(): UseMutationResult<void, Error, PasswordChange> {

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useContactMutation } from '@/hooks/accounts/use-contact-mutation';
+import { useProfileMutation } from '@/hooks/profiles/use-profile-mutation';
 import { sendVerificationCode, verifyEmail } from '@/lib/api/generated/accounts';
 import type { EmailVerification, VerificationCodeRequest } from '@/lib/api/generated/api.schemas';
 import { showSuccessToast } from '@/lib/feedback/toast-store';
@@ -18,7 +18,7 @@ export function useSendVerificationCode(): UseMutationResult<void, Error, Verifi
 
 export function useVerifyEmail(): UseMutationResult<unknown, Error, EmailVerification> {
   const { t } = useTranslation();
-  return useContactMutation(
+  return useProfileMutation(
     (verification) => verifyEmail(verification),
     t('accounts.verification.done'),
   );

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -8,11 +7,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { useIsOnline } from '@/hooks/query/use-is-online';
+import { useSearchQueryOptions } from '@/hooks/query/use-search-query-options';
 import type { ListingSort, ListingSummary } from '@/lib/api/generated/api.schemas';
 import { getListing, searchListings } from '@/lib/api/generated/listings';
 import { cursorPagination, flattenPages } from '@/lib/api/pagination';
-import { hasActiveFilter, type ListingFilters } from '@/lib/listings/filter-store';
+import type { ListingFilters } from '@/lib/listings/filter-store';
 import type { Listing } from '@/lib/listings/listing';
 import {
   buildListingKey,
@@ -21,10 +20,8 @@ import {
 } from '@/lib/listings/listing-cache';
 
 const REFETCH_INTERVAL_MS = 60_000;
-// Each search text is a cache entry, which the default lifetime would keep for weeks.
-const FILTERED_CACHE_LIFETIME_MS = 12 * 60 * 60_000;
 
-export type ListingQuery = Pick<
+type ListingQuery = Pick<
   UseQueryResult<Listing>,
   'data' | 'dataUpdatedAt' | 'error' | 'isFetching' | 'refetch'
 >;
@@ -33,20 +30,14 @@ export function useListings(
   filters: ListingFilters,
   sort: ListingSort,
 ): UseInfiniteQueryResult<ListingSummary[]> {
-  const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
   return useInfiniteQuery({
     queryKey: [...LISTING_SEARCH_KEY, filters, sort],
     queryFn: ({ pageParam }) => searchListings({ ...filters, sort, cursor: pageParam }),
     ...cursorPagination,
     select: flattenPages,
-    // Offline, the previous results would stay indefinitely under filters that they do not match.
-    placeholderData: isOnline ? keepPreviousData : undefined,
-    // An unsubscribed query stops polling. It refetches, if stale, when it subscribes again.
-    subscribed: isFocused,
+    ...useSearchQueryOptions(filters),
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
-    ...(hasActiveFilter(filters) && { gcTime: FILTERED_CACHE_LIFETIME_MS }),
   });
 }
 

@@ -1,21 +1,24 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import type { NetworkUser, SearchUsersParams } from '@/lib/api/generated/api.schemas';
+import type { NetworkFilters } from '@/hooks/network/use-network-filters';
+import { useSearchQueryOptions } from '@/hooks/query/use-search-query-options';
+import type { NetworkScope, NetworkUser } from '@/lib/api/generated/api.schemas';
 import { listFollowees, listFollowers, searchUsers } from '@/lib/api/generated/network';
 import { cursorPagination, flattenPages } from '@/lib/api/pagination';
 import { queryKeys } from '@/lib/query/query-keys';
 
 const LIST_REQUESTS = { followers: listFollowers, following: listFollowees };
 
-export function useUserSearch(params: SearchUsersParams): UseInfiniteQueryResult<NetworkUser[]> {
+export function useUserSearch(
+  filters: NetworkFilters,
+  scope: NetworkScope,
+): UseInfiniteQueryResult<NetworkUser[]> {
   return useInfiniteQuery({
-    queryKey: [...queryKeys.network, 'search', params],
-    queryFn: ({ pageParam }) => searchUsers({ ...params, cursor: pageParam }),
+    queryKey: [...queryKeys.network, 'search', filters, scope],
+    queryFn: ({ pageParam }) => searchUsers({ ...filters, scope, cursor: pageParam }),
     ...cursorPagination,
     select: flattenPages,
-    // The tab stays mounted. Stale results refetch on return to it, not in the background.
-    subscribed: useIsFocused(),
+    ...useSearchQueryOptions(filters),
   });
 }
 

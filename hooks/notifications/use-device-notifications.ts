@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useNotifications, useOpenNotification } from '@/hooks/notifications/use-notifications';
+import { useOpenNotification } from '@/hooks/notifications/use-notification-mutations';
+import { useNotifications } from '@/hooks/notifications/use-notifications';
 import { useSocketMessages } from '@/hooks/realtime/use-socket';
 import { getNotification } from '@/lib/api/generated/notifications';
 import type { LocalNotifications } from '@/lib/device/local-notifications';

@@ -1,14 +1,8 @@
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { convertToApiError } from '@/lib/api/api-error';
-import type { OwnProfile, ProfileSetup } from '@/lib/api/generated/api.schemas';
-import { getOwnProfile, setUpProfile } from '@/lib/api/generated/profiles';
+import type { OwnProfile } from '@/lib/api/generated/api.schemas';
+import { getOwnProfile } from '@/lib/api/generated/profiles';
 import { queryKeys } from '@/lib/query/query-keys';
 
 async function findOwnProfile(): Promise<OwnProfile | null> {
@@ -30,12 +24,4 @@ export function useOwnProfile(): OwnProfile {
   const { data: profile } = useOwnProfileQuery();
   if (!profile) throw new Error('useOwnProfile was called before the profile was loaded');
   return profile;
-}
-
-export function useSetUpProfile(): UseMutationResult<OwnProfile, Error, ProfileSetup> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (setup) => setUpProfile(setup),
-    onSuccess: (profile) => queryClient.setQueryData(queryKeys.ownProfile, profile),
-  });
 }

@@ -13,7 +13,7 @@ export function useProfileMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: async () => {
-      // Follow lists and crew lists show the user's name and photo.
+      // Follow lists show the user's name and photo, and crew lists also their contact details.
       void invalidateKeys(queryClient, [queryKeys.network, queryKeys.shoot]);
       await invalidateKeys(queryClient, [queryKeys.ownProfile]);
       showSuccessToast(successMessage);

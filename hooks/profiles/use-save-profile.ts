@@ -1,11 +1,21 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useProfileMutation } from '@/hooks/profiles/use-profile-mutation';
-import { updateProfile } from '@/lib/api/generated/profiles';
+import type { OwnProfile, ProfileSetup } from '@/lib/api/generated/api.schemas';
+import { setUpProfile, updateProfile } from '@/lib/api/generated/profiles';
 import { uploadFile } from '@/lib/api/upload-file';
 import type { LocalFile } from '@/lib/device/local-file';
 import { type ProfileDraft, writeDraft } from '@/lib/profiles/profile-draft';
+import { queryKeys } from '@/lib/query/query-keys';
+
+export function useSetUpProfile(): UseMutationResult<OwnProfile, Error, ProfileSetup> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (setup) => setUpProfile(setup),
+    onSuccess: (profile) => queryClient.setQueryData(queryKeys.ownProfile, profile),
+  });
+}
 
 export function useSaveProfile(): UseMutationResult<unknown, Error, ProfileDraft> {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { addDays, parseISO } from 'date-fns';
 import * as z from 'zod/mini';
 
 import { formatDateRange } from '@/lib/format/dates';
-import { getToday, serializeWallClock } from '@/lib/format/wall-clock';
+import { addDaysToDate } from '@/lib/format/days';
+import { getToday } from '@/lib/format/wall-clock';
 import { i18n } from '@/lib/i18n/i18n';
 import type { ListingFilters } from '@/lib/listings/filter-store';
 
@@ -19,8 +19,7 @@ export const dateFilterSchema = z.object({ date_from: z.string(), date_to: z.str
 /** Returns the range of `dayCount` days that starts today. */
 export function buildUpcomingRange(dayCount: number): DateFilter {
   const today = getToday();
-  const lastDay = addDays(parseISO(today), dayCount - 1);
-  return { date_from: today, date_to: serializeWallClock(lastDay, 'date') };
+  return { date_from: today, date_to: addDaysToDate(today, dayCount - 1) };
 }
 
 /** Returns undefined if neither bound is set. */

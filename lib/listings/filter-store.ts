@@ -41,10 +41,6 @@ export const useFilterStore = create<FilterState>(() => ({
   sort: DEFAULT_SORT,
 }));
 
-export function hasActiveFilter(filters: ListingFilters): boolean {
-  return Object.values(filters).flat().some(Boolean);
-}
-
 export function setSearchText(searchText: string): void {
   useFilterStore.setState({ searchText });
 }

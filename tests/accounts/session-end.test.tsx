@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createExportKey } from '@/lib/offline/file-keys';
 import { saveFile } from '@/lib/offline/saved-files';
@@ -39,7 +39,8 @@ async function switchAccountByForce() {
   mockRefusal('get', '/shoots', 503);
   mockRoute('get', '/users/me', buildOwnProfile(SECOND_ACCOUNT));
   mockRoute('post', '/auth/login', { ...TOKENS, account_id: SECOND_ACCOUNT.id });
-  await pressButton('Sign in');
+  // Synchronous, so that the second account's cache is restored while findByRole waits.
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findByRole('tab', { name: 'Listings' });
 }
 
@@ -51,6 +52,7 @@ test('after a forced sign-out, the next account sees nothing of the first offlin
   await pressControl('tab', 'Profile');
 
   expect(await screen.findByText('Luc Petit')).toBeOnTheScreen();
+  // The inactive tabs are hidden, and must not hold the data either.
   expect(screen.queryAllByText(FIRST_ACCOUNT_DATA, { includeHiddenElements: true })).toEqual([]);
 });
 
@@ -100,6 +102,6 @@ test('account deletion deletes the stored tokens', async () => {
 
   await pressButton('Delete my account');
 
-  await screen.findByText('Your account was deleted.');
+  await screen.findByText('Account deleted');
   expect(services.tokenStorage.deleteTokens).toHaveBeenCalled();
 });

@@ -29,6 +29,12 @@ test('unanswered application says that its position is filled', async () => {
   expect(await screen.findByText('Position filled')).toBeOnTheScreen();
 });
 
+test('application to a closed position says why it can still be withdrawn', async () => {
+  await openList({ position: buildPosition({ status: 'closed' }) });
+
+  expect(await screen.findByText('Your application stands if it reopens.')).toBeOnTheScreen();
+});
+
 test('pending application names an overlapping shoot', async () => {
   await openList({ overlapping_shoot_title: 'Low Tide' });
 

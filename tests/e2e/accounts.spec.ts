@@ -28,7 +28,7 @@ test('email verification removes the notice from My shoots', async ({ openApp })
   await fillField(page, '6-digit code', (await readMail(user)).highlight);
   await clickButton(page, 'Verify my email');
 
-  await expect(findText(page, 'Your email is verified.')).toBeVisible();
+  await expect(findText(page, 'Email verified')).toBeVisible();
   await expect(findText(page, /^Verify your email/)).toHaveCount(0);
 });
 
@@ -39,7 +39,7 @@ test('deleted account cannot sign in again', async ({ openApp }) => {
   await clickButton(page, 'Delete account');
   await fillField(page, 'Current password', PASSWORD);
   await clickButton(page, 'Delete my account');
-  await expect(findText(page, 'Your account was deleted.')).toBeVisible();
+  await expect(findText(page, 'Account deleted')).toBeVisible();
   await fillField(page, 'Email', user.email);
   await fillField(page, 'Password', PASSWORD);
   await clickButton(page, 'Sign in');

@@ -5,7 +5,7 @@ import { test } from '@/tests/e2e/support/fixtures';
 import { findText } from '@/tests/e2e/support/interactions';
 import { createPosition } from '@/tests/e2e/support/positions';
 
-test('acceptance: match alert', async ({ openApp }) => {
+test('acceptance: Match alert', async ({ openApp }) => {
   const gaffer = await createUser({ trades: ['gaffer'], region: 'FR-BRE' });
   const owner = await createUser();
   const draft = await createDraft(owner, { region: 'FR-BRE' });

@@ -5,7 +5,7 @@ import { test } from '@/tests/e2e/support/fixtures';
 import { clickButton, findText } from '@/tests/e2e/support/interactions';
 import { createApplication, createPosition } from '@/tests/e2e/support/positions';
 
-test('acceptance: filling a position', async ({ openApp }) => {
+test('acceptance: Filling a position', async ({ openApp }) => {
   const owner = await createUser();
   const shoot = await createShoot(owner);
   const position = await createPosition(owner, shoot, { title: buildUniqueTitle(), headcount: 1 });

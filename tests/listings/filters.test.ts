@@ -1,5 +1,6 @@
 import { buildUpcomingRange, dateFilterSchema, formatDateFilter } from '@/lib/listings/date-filter';
-import { hasActiveFilter, updateFilters, useFilterStore } from '@/lib/listings/filter-store';
+import { updateFilters, useFilterStore } from '@/lib/listings/filter-store';
+import { hasActiveFilter } from '@/lib/query/search-filters';
 import { endSession, storeTokens } from '@/lib/session/session-store';
 import { TOKENS } from '@/tests/support/fixtures/auth';
 

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import type { ListingDetail } from '@/lib/api/generated/api.schemas';
 import { buildListingDetail } from '@/tests/support/fixtures/listings';
@@ -88,11 +88,11 @@ test('message over 1,000 characters shows an error', async () => {
 
 test('message is kept when the position closes before it is sent', async () => {
   await writeApplication('I have a van.');
-  mockRefusal('post', '/applications', 409);
+  mockRefusal('post', '/applications', 409, { message: 'Too late.' });
   mockListing({ is_listed: false });
 
   await pressButton('Send application');
 
-  await waitFor(() => screen.getByText('Applications closed', { includeHiddenElements: true }));
+  await screen.findByText('Too late.');
   expect(screen.getByLabelText(MESSAGE_LABEL)).toHaveDisplayValue('I have a van.');
 });

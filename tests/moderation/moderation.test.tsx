@@ -45,7 +45,16 @@ test('block is sent only after confirmation', async () => {
 
   await pressButton('Block');
 
-  expect(await screen.findByText('Inès Morvan is blocked.')).toBeOnTheScreen();
+  expect(await screen.findByText('Inès Morvan is blocked')).toBeOnTheScreen();
+});
+
+test('blocking a user leaves their profile', async () => {
+  mockRoute('put', '/users/user-ines/block');
+  await chooseProfileAction('Block');
+
+  await pressButton('Block');
+
+  expect(await screen.findByRole('tab', { name: 'Listings' })).toBeOnTheScreen();
 });
 
 test('unblocking removes the user from the list', async () => {

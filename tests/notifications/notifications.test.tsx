@@ -42,6 +42,18 @@ test('pressing a row opens its target', async () => {
   expect(await screen.findByText('About the shoot')).toBeOnTheScreen();
 });
 
+test('pressing a row whose target is a tab reuses the tab navigator', async () => {
+  const notification = { ...NOTIFICATION, target_path: '/my-shoots?section=applications' };
+  mockRoute('get', '/notifications', buildPage([notification]));
+  await renderApp('/notifications');
+
+  await pressButton(/Luc joined the crew/);
+
+  expect(await screen.findByRole('radio', { name: 'Applications' })).toBeChecked();
+  // A second navigator would leave the first one mounted and hidden.
+  expect(screen.getAllByText('Network', { includeHiddenElements: true })).toHaveLength(1);
+});
+
 test('pressing a row whose target is gone says so', async () => {
   mockRefusal('get', '/shoots/shoot-1', 404, { message: 'This shoot is gone.' });
   await renderApp('/notifications');

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildReceivedApplication } from '@/tests/support/fixtures/applications';
+import { buildListingDetail } from '@/tests/support/fixtures/listings';
 import { buildPosition } from '@/tests/support/fixtures/positions';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
 import { fillField, pressButton, pressControl } from '@/tests/support/interactions';
@@ -85,6 +86,16 @@ describe('positions', () => {
 
     expect(screen.getByText('Four night exteriors.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /New position|Options for/ })).toBeNull();
+  });
+
+  test('owner reaches the shareable listing from the position menu', async () => {
+    mockRoute('get', '/listings/position-1', buildListingDetail({ is_owner: true }));
+    await openTabWithApplicant();
+
+    await pressButton('Options for Night gaffer');
+    await pressButton('See the listing');
+
+    expect(await screen.findByRole('button', { name: 'Share this listing' })).toBeOnTheScreen();
   });
 
   test('closing a position waits for confirmation', async () => {

@@ -145,7 +145,6 @@ test('Retry after a failed gallery upload sends the same photo id', async () => 
   const services = await openProfile();
   services.imagePicker.pickImages.mockResolvedValue([PHOTO_FILE]);
   await pressButton(/Add set photos/);
-  await pressButton('Add photos');
   await screen.findByText('Server down.');
   const onSuccess = mockRoute('post', '/users/me/photos', buildGalleryPhoto());
 

@@ -9,6 +9,9 @@ test('welcome and registration', async ({ openApp, t }) => {
   await clickButton(page, t('auth.register'));
   await clickButton(page, t('auth.submitRegistration'));
   await captureScreen(page, 'auth/registration-errors');
+  await page.goto('/invite/pending');
+  await findText(page, t('auth.pendingInvite')).waitFor();
+  await captureScreen(page, 'auth/welcome-invite');
 });
 
 test('profile setup', async ({ openApp, t }) => {

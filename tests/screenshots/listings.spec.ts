@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { callApi, createShoot, createUser } from '@/tests/e2e/support/api';
 import { clickButton, fillField, findText, pickDateTime } from '@/tests/e2e/support/interactions';
 import { createPosition } from '@/tests/e2e/support/positions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import { buildLongText, captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
 
 const OPEN_LISTING = /^Gaffer, second unit/;
@@ -54,11 +55,9 @@ test('listings without content', async ({ openApp, t }) => {
   await page.reload();
   await findText(page, t('listings.empty.title')).waitFor();
   await captureScreen(page, 'listings/list-empty');
-  const pendingRoute = new Promise((resolve) => void page.route(/matches_only=true/, resolve));
-  await page.getByRole('checkbox', { name: t('listings.filters.forYou') }).click();
-  await captureScreen(page, 'listings/list-loading', { isLoading: true });
-  await (await pendingRoute).abort();
-  await captureScreen(page, 'listings/list-error');
+  await captureQueryStates(page, 'listings/list', /matches_only=true/, () =>
+    page.getByRole('checkbox', { name: t('listings.filters.forYou') }).click(),
+  );
 });
 
 test('listing detail and Apply sheet', async ({ openApp, t }) => {
@@ -79,6 +78,8 @@ test('listing detail and Apply sheet', async ({ openApp, t }) => {
     "I'm based in Brest and lit two night exteriors on this coast last year.",
   );
   await captureScreen(page, 'listings/detail-apply-sheet');
+  await clickButton(page, t('common.close'));
+  await captureScreen(page, 'listings/detail-apply-discard');
 });
 
 test('listing with the longest values', async ({ openApp, t }) => {
@@ -114,7 +115,13 @@ test('listing with the longest values', async ({ openApp, t }) => {
 });
 
 test('unavailable listing', async ({ openApp, t }) => {
-  const page = await openApp(await signInSeedUser('maelle'), `/listing/${randomUUID()}`);
+  const positionId = randomUUID();
+  const page = await openApp(await createUser(), 'about:blank');
+  await captureQueryStates(page, 'listings/detail', `**/listings/${positionId}`, async () => {
+    await page.goto(`/listing/${positionId}`);
+    await page.getByRole('button', { name: t('common.back') }).waitFor();
+  });
+  await clickButton(page, t('common.retry'));
   await findText(page, t('common.goneTitle')).waitFor();
   await captureScreen(page, 'listings/detail-unavailable');
 });

@@ -1,5 +1,6 @@
 import { createUser } from '@/tests/e2e/support/api';
 import { clickButton, findText } from '@/tests/e2e/support/interactions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import { captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
 
 test('network', async ({ openApp, t }) => {
@@ -13,22 +14,24 @@ test('network', async ({ openApp, t }) => {
     .click();
   await clickButton(page, t('common.done'));
   await page.getByRole('radio', { name: t('network.scopes.worked_with.label') }).click();
+  await page.locator('[aria-busy=true]').waitFor({ state: 'detached' });
   await captureScreen(page, 'network/filtered');
   await page.getByRole('searchbox', { name: t('network.searchPlaceholder') }).fill('astronaut');
   await findText(page, t('network.noMatches.title')).waitFor();
   await captureScreen(page, 'network/no-matches');
+  await clickButton(page, t('common.clearSearch'));
+  await findText(page, 'Luc Petit').waitFor();
+  await page.context().setOffline(true);
+  await findText(page, t('common.offline.title')).last().waitFor();
+  await captureScreen(page, 'network/offline');
 });
 
 test('network without content', async ({ openApp, t }) => {
-  const page = await openApp(await createUser(), '/network');
-  const pendingRoute = new Promise(
-    (resolve) => void page.route(/scope=following/, resolve, { times: 1 }),
+  const page = await openApp(await createUser());
+  await captureQueryStates(page, 'network/search', /scope=everyone/, () =>
+    page.getByRole('tab', { name: t('common.tabs.Network') }).click(),
   );
   await page.getByRole('radio', { name: t('network.scopes.following.label') }).click();
-  await captureScreen(page, 'network/loading', { isLoading: true });
-  await (await pendingRoute).abort();
-  await captureScreen(page, 'network/error');
-  await clickButton(page, t('common.retry'));
   await findText(page, t('network.scopes.following.emptyTitle')).waitFor();
   await captureScreen(page, 'network/following-empty');
 });

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { callApi, createDraft, createShoot, createUser } from '@/tests/e2e/support/api';
 import { clickButton, fillField, findText } from '@/tests/e2e/support/interactions';
 import { createApplication, createPosition } from '@/tests/e2e/support/positions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import {
   buildLongText,
   captureScreen,
@@ -17,14 +18,22 @@ function buildTabPath(shootId: string) {
 
 test('applicants, menu and editor', async ({ openApp, t }) => {
   const path = buildTabPath(getSeedShootId('last_keeper'));
+  const menuLabel = t('positions.menu', { title: 'Boom operator' });
   const page = await openApp(await signInSeedUser('ines'), path);
   await findText(page, 'Yann Riou').waitFor();
   await captureScreen(page, 'positions/owner');
   await clickButton(page, t('applications.accept.label', { name: 'Yann Riou' }));
   await captureScreen(page, 'positions/accept');
   await clickButton(page, t('common.cancel'));
-  await clickButton(page, t('positions.menu', { title: 'Boom operator' }));
+  await clickButton(page, t('applications.reject.label', { name: 'Yann Riou' }));
+  await captureScreen(page, 'positions/reject');
+  await clickButton(page, t('common.cancel'));
+  await clickButton(page, menuLabel);
   await captureScreen(page, 'positions/menu');
+  await clickButton(page, t('positions.close.action'));
+  await captureScreen(page, 'positions/close');
+  await clickButton(page, t('common.cancel'));
+  await clickButton(page, menuLabel);
   await clickButton(page, t('positions.editPosition'));
   await fillField(page, t('positions.editor.dayRate'), '300-400');
   await clickButton(page, t('positions.editor.save'));
@@ -52,14 +61,10 @@ test('positions without content', async ({ openApp, t }) => {
   const owner = await createUser();
   const draft = await createDraft(owner);
   const page = await openApp(owner, 'about:blank');
-  const pendingRoute = new Promise((resolve) => void page.route('**/positions?*', resolve));
-  await page.routeWebSocket('**/ws', () => undefined);
-  await page.goto(buildTabPath(draft.id));
-  const route = await pendingRoute;
-  await captureScreen(page, 'positions/loading', { isLoading: true });
-  await route.abort();
-  await page.unrouteAll();
-  await captureScreen(page, 'positions/error');
+  await captureQueryStates(page, 'positions/list', '**/positions?*', async () => {
+    await page.goto(buildTabPath(draft.id));
+    await page.getByRole('button', { name: t('positions.newPosition') }).waitFor();
+  });
   await clickButton(page, t('common.retry'));
   await findText(page, t('positions.list.emptyTitle')).waitFor();
   await captureScreen(page, 'positions/empty');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { callApi, createShoot, createUser } from '@/tests/e2e/support/api';
 import { clickButton, fillField, findText } from '@/tests/e2e/support/interactions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import { buildLongText, captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
 
 test('own profile', async ({ openApp, t }) => {
@@ -19,31 +20,31 @@ test('own profile', async ({ openApp, t }) => {
   await captureScreen(page, 'profiles/photo-viewer');
 });
 
-test('empty own profile', async ({ openApp, t }) => {
-  const page = await openApp(await createUser(), '/profile');
-  await findText(page, t('profiles.cv.title')).waitFor();
-  await captureScreen(page, 'profiles/own-empty');
-  await findText(page, t('profiles.prompts.gallery.title')).click();
-  await captureScreen(page, 'profiles/editor-gallery-empty');
-});
-
-test('uploaded photos', async ({ openApp, t }) => {
+test('new profile and its first photos', async ({ openApp, t }) => {
   const page = await openApp(await createUser(), '/profile');
   page.on('filechooser', (chooser) => chooser.setFiles('assets/icon.png'));
+  await findText(page, t('profiles.cv.title')).waitFor();
+  await captureScreen(page, 'profiles/own-empty');
   await clickButton(page, t('common.edit'));
   await clickButton(page, t('profiles.photo.add'));
   await findText(page, t('profiles.photo.change')).waitFor();
   await captureScreen(page, 'profiles/editor-photo');
   await clickButton(page, t('common.close'));
-  await findText(page, t('profiles.prompts.gallery.title')).click();
   const pendingRoute = new Promise(
     (resolve) => void page.route('**/users/me/photos', resolve, { times: 1 }),
   );
-  await clickButton(page, t('profiles.gallery.add'));
+  await findText(page, t('profiles.prompts.gallery.title')).click();
   const route = await pendingRoute;
-  await captureScreen(page, 'profiles/editor-gallery-uploading');
+  await captureScreen(page, 'profiles/own-uploading');
   await route.continue();
-  await findText(page, t('profiles.gallery.noCaption')).waitFor();
+  await findText(page, t('profiles.gallery.updated')).waitFor();
+  await clickButton(page, t('profiles.gallery.manage'));
+  await findText(page, t('profiles.gallery.noCaption')).click();
+  await clickButton(page, t('profiles.gallery.delete'));
+  await captureScreen(page, 'profiles/editor-gallery-delete');
+  await clickButton(page, t('common.delete'));
+  await findText(page, t('profiles.gallery.emptyTitle')).waitFor();
+  await captureScreen(page, 'profiles/editor-gallery-empty');
 });
 
 test('profile editor', async ({ openApp, t }) => {
@@ -119,7 +120,13 @@ test('empty profile of another user, offline', async ({ openApp, t }) => {
 });
 
 test('unavailable profile', async ({ openApp, t }) => {
-  const page = await openApp(await createUser(), `/profile/${randomUUID()}`);
+  const userId = randomUUID();
+  const page = await openApp(await createUser(), 'about:blank');
+  await captureQueryStates(page, 'profiles/public', `**/users/${userId}`, async () => {
+    await page.goto(`/profile/${userId}`);
+    await page.getByRole('button', { name: t('common.back') }).waitFor();
+  });
+  await clickButton(page, t('common.retry'));
   await findText(page, t('common.goneTitle')).waitFor();
   await captureScreen(page, 'profiles/unavailable');
 });

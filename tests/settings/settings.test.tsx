@@ -69,7 +69,7 @@ test('phone change sends only the phone', async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('Phone number updated.');
+  await screen.findByText('Phone number updated');
   expect(onRequest).toHaveBeenCalledWith({ body: { phone: '06 39 98 00 00' }, query: {} });
 });
 

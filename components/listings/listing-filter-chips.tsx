@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { TradeAndRegionChips } from '@/components/catalog/trade-and-region-chips';
 import { DateFilterSheet } from '@/components/listings/date-filter-sheet';
-import { RadioSheet } from '@/components/listings/radio-sheet';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FilterChip, OptionFilterChip } from '@/components/ui/filter-chip';
+import { RadioSheet } from '@/components/ui/radio-sheet';
 import { useCatalogOptions } from '@/hooks/catalog/use-catalog-options';
 import type { Genre, PositionKind } from '@/lib/api/generated/api.schemas';
 import { formatDateFilter } from '@/lib/listings/date-filter';
@@ -11,9 +12,9 @@ import { type ListingFilters, updateFilters } from '@/lib/listings/filter-store'
 
 const KIND_CHOICES = ['all', 'job', 'casting'] as const;
 
-export function FilterChips({ filters }: { filters: ListingFilters }) {
+export function ListingFilterChips({ filters }: { filters: ListingFilters }) {
   const { t } = useTranslation();
-  const { genreOptions, regionOptions, tradeOptions } = useCatalogOptions();
+  const { genreOptions } = useCatalogOptions();
   return (
     <ChipRow>
       <Chip
@@ -23,18 +24,7 @@ export function FilterChips({ filters }: { filters: ListingFilters }) {
         isSelected={filters.matches_only}
         onPress={() => updateFilters({ matches_only: !filters.matches_only })}
       />
-      <OptionFilterChip
-        label={t('listings.filters.trade')}
-        options={tradeOptions}
-        values={filters.trade}
-        onChange={(trade) => updateFilters({ trade })}
-      />
-      <OptionFilterChip
-        label={t('listings.filters.region')}
-        options={regionOptions}
-        values={filters.region}
-        onChange={(region) => updateFilters({ region })}
-      />
+      <TradeAndRegionChips filters={filters} onChange={updateFilters} />
       <FilterChip
         label={t('listings.filters.dates')}
         valueText={formatDateFilter(filters)}

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/lib/api/generated/api.schemas';
-import { blockUser } from '@/lib/api/generated/moderation';
+import { blockUser, unblockUser } from '@/lib/api/generated/moderation';
 import { requestConfirmation } from '@/lib/feedback/confirmation-store';
 import { showSuccessToast } from '@/lib/feedback/toast-store';
 
@@ -30,5 +30,26 @@ export function useBlockUser(): (user: BlockTarget, onBlocked?: () => void) => v
       confirmLabel: t('moderation.block.confirm'),
       isDestructive: true,
       onConfirm: () => mutate({ user, onBlocked }),
+    });
+}
+
+/** Returns a function that asks for confirmation, then unblocks `user`. */
+export function useUnblockUser(): (user: BlockTarget) => void {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({
+    mutationFn: (user: BlockTarget) => unblockUser(user.id),
+    onSuccess: (_result, user) => {
+      void queryClient.invalidateQueries();
+      showSuccessToast(t('moderation.unblock.done', { name: user.display_name }));
+    },
+  });
+
+  return (user) =>
+    requestConfirmation({
+      title: t('moderation.unblock.title', { name: user.display_name }),
+      message: t('moderation.unblock.message'),
+      confirmLabel: t('moderation.unblock.action'),
+      onConfirm: () => mutate(user),
     });
 }

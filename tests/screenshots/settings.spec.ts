@@ -1,0 +1,26 @@
+import { clickButton, findText } from '@/tests/e2e/support/interactions';
+import { captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
+
+test('settings', async ({ openApp, t }) => {
+  const page = await openApp(await signInSeedUser('maelle'), '/settings');
+  await findText(page, t('settings.editProfile')).waitFor();
+  await captureScreen(page, 'settings/top');
+  await clickButton(page, new RegExp(`^${t('settings.language.title')}`));
+  await page.getByRole('radio').last().hover();
+  await captureScreen(page, 'settings/language-sheet');
+  await clickButton(page, t('common.close'));
+  await findText(page, /^Crewlight \d/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/bottom');
+  await clickButton(page, t('auth.signOut'));
+  await captureScreen(page, 'settings/sign-out');
+});
+
+test('policies', async ({ openApp, t }) => {
+  const page = await openApp(null);
+  await clickButton(page, t('auth.register'));
+  for (const policy of ['rules', 'privacy']) {
+    await clickButton(page, t(`settings.${policy}.title`));
+    await captureScreen(page, `settings/${policy}`);
+    await clickButton(page, t('common.back'));
+  }
+});
