@@ -4,6 +4,17 @@ const { colors } = require('./theme.config');
 
 const APPLICATION_ID = 'app.crewlight.mobile';
 
+// Declared by the project template, NetInfo and notifee for features that the app does not use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_DATA_SYNC',
+  'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_FULL_SCREEN_INTENT',
+];
+
 /**
  * The settings that the production and development roots share.
  * @returns {import('expo/config').ExpoConfig}
@@ -28,7 +39,7 @@ exports.createExpoConfig = (assetDirectory = './assets') => ({
       monochromeImage: `${assetDirectory}/adaptive-icon.png`,
       backgroundColor: colors.hero.light,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   plugins: [
     [
