@@ -32,6 +32,9 @@ async function convertToJpeg({
   }
   const image = await context.renderAsync();
   const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.9 });
+  // Otherwise the native bitmaps stay in memory until the next garbage collection.
+  context.release();
+  image.release();
   return {
     uri: jpeg.uri,
     name: fileName?.replace(/\.\w+$/, '.jpg') ?? null,

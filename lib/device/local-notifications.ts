@@ -3,6 +3,7 @@ import notifee, {
   AuthorizationStatus,
   type Event,
   EventType,
+  type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
@@ -28,19 +29,26 @@ let pressListener: ((press: NotificationPress) => void) | null = null;
 // A press that launches the app arrives before any listener exists.
 let undeliveredPress: NotificationPress | null = null;
 
-function handleEvent({ type, detail: { notification } }: Event): Promise<void> {
+function deliverPress(notification: Notification | undefined): void {
   const targetPath = notification?.data?.target_path;
-  if (type === EventType.PRESS && notification?.id && typeof targetPath === 'string') {
-    const press = { id: notification.id, target_path: targetPath };
-    if (pressListener) pressListener(press);
-    else undeliveredPress = press;
-  }
+  if (!notification?.id || typeof targetPath !== 'string') return;
+  const press = { id: notification.id, target_path: targetPath };
+  if (pressListener) pressListener(press);
+  else undeliveredPress = press;
+}
+
+function handleEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) deliverPress(detail.notification);
   return Promise.resolve();
 }
 
 // notifee requires the background handler to be registered outside the React tree.
 notifee.onBackgroundEvent(handleEvent);
 notifee.onForegroundEvent((event) => void handleEvent(event));
+// The press that launches the app is an event on iOS, and the initial notification on Android.
+if (Platform.OS === 'android') {
+  void notifee.getInitialNotification().then((initial) => deliverPress(initial?.notification));
+}
 
 function isAuthorized({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -65,7 +73,8 @@ export const localNotifications: LocalNotifications = {
       title: escapeMarkup(title),
       body: escapeMarkup(body),
       data: { target_path },
-      android: { channelId, pressAction: { id: 'default' } },
+      // plugins/with-notification-icon.js adds the drawable.
+      android: { channelId, smallIcon: 'notification_icon', pressAction: { id: 'default' } },
     });
   },
   clearNotifications: () => notifee.cancelAllNotifications(),

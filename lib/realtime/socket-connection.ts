@@ -44,11 +44,14 @@ export class SocketConnection {
     clearInterval(this.heartbeatTimer);
     clearTimeout(this.retryTimer);
     this.isReady = false;
-    if (!this.socket) return;
+    const { socket } = this;
+    if (!socket) return;
     // A replaced socket must not call back.
-    this.socket.onmessage = null;
-    this.socket.onclose = null;
-    this.socket.close();
+    socket.onmessage = null;
+    socket.onclose = null;
+    // Android ignores close() during the handshake, and would leave the socket open.
+    socket.onopen = () => socket.close();
+    socket.close();
     this.socket = null;
   }
 

@@ -33,3 +33,23 @@ test('press that precedes the subscription is delivered', async () => {
 
   expect(onPress).toHaveBeenCalledWith({ id: '1', target_path: '/profile' });
 });
+
+test('initial notification is a press on Android only', async () => {
+  const notification = { id: '2', data: { target_path: '/settings' } };
+  jest.resetModules();
+  jest
+    .requireMock('@notifee/react-native')
+    .default.getInitialNotification.mockResolvedValue({ notification });
+  const onPress = jest.fn();
+
+  jest
+    .requireActual('@/lib/device/local-notifications')
+    .localNotifications.subscribeToPresses(onPress);
+  await Promise.resolve();
+
+  const expectedCalls = Platform.select({
+    android: [[{ id: '2', target_path: '/settings' }]],
+    ios: [],
+  });
+  expect(onPress.mock.calls).toEqual(expectedCalls);
+});

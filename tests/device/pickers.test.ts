@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
 import { documentPicker } from '@/lib/device/document-picker';
 import { imagePicker } from '@/lib/device/image-picker';
@@ -10,13 +10,18 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
     manipulate: () => ({
       resize: mockResize,
-      renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///converted.jpg' }) }),
+      release: jest.fn(),
+      renderAsync: async () => ({
+        release: jest.fn(),
+        saveAsync: async () => ({ uri: 'file:///converted.jpg' }),
+      }),
     }),
   },
 }));
@@ -48,6 +53,17 @@ test('public image is scaled down along its longer edge', async () => {
   await imagePicker.pickImages(1);
 
   expect(mockResize).toHaveBeenCalledWith({ height: 1600 });
+});
+
+test.each([
+  ['limited', true],
+  ['none', false],
+])('photo access %s allows picking: %s', async (accessPrivileges, expected) => {
+  jest
+    .mocked(requestMediaLibraryPermissionsAsync)
+    .mockResolvedValue({ granted: false, accessPrivileges });
+
+  expect(await imagePicker.requestAccess()).toBe(expected);
 });
 
 test('cancelled document picker resolves to no files', async () => {

@@ -56,6 +56,15 @@ test('unanswered heartbeat causes a reconnection', () => {
   expect(createSocket).toHaveBeenCalledTimes(2);
 });
 
+test('socket that opens after a disconnection is closed', () => {
+  connection.disconnect();
+  getLastSocket().close.mockClear();
+
+  getLastSocket().onopen();
+
+  expect(getLastSocket().close).toHaveBeenCalled();
+});
+
 test('room is kept while another caller holds it', () => {
   emitReady();
   const leaveRoom = connection.joinRoom('shoot-1');
