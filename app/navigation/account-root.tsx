@@ -1,10 +1,9 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { View } from 'react-native';
 
 import { AuthNavigator } from '@/app/navigation/auth-navigator';
 import { SignedInRoot } from '@/app/navigation/signed-in-root';
+import { OverlayHost } from '@/components/ui/overlay';
 import { useAccountQueryClient } from '@/hooks/session/use-account-query-client';
 import { useColors } from '@/hooks/theme/use-colors';
 
@@ -17,12 +16,7 @@ export function AccountRoot({ accountId }: { accountId: string | null }) {
       <NavigationContainer
         theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
       >
-        {/* A sheet hides its siblings from screen readers, so toasts must not be among them. */}
-        <View collapsable={false} className="flex-1">
-          <PortalProvider>
-            {accountId === null ? <AuthNavigator /> : <SignedInRoot />}
-          </PortalProvider>
-        </View>
+        <OverlayHost>{accountId === null ? <AuthNavigator /> : <SignedInRoot />}</OverlayHost>
       </NavigationContainer>
     </QueryClientProvider>
   );

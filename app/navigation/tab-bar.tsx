@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { TAB_LIST_PROPS } from '@/constants/accessibility';
 import { mergeClassNames } from '@/lib/theme/class-names';
 
 const TABS = [
@@ -17,7 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       className="flex-row border-t border-outline bg-surface"
       style={{ paddingBottom: insets.bottom }}
     >

@@ -9,6 +9,7 @@ import { Cover, type CoverSource } from '@/components/ui/cover';
 import { BackButton } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
+import { MAX_FONT_SCALES } from '@/constants/accessibility';
 
 const TOP_SCRIM_COLORS = ['#0B0E1773', '#0B0E1700'] as const;
 const TEXT_SCRIM_COLORS = ['#0B0E1700', '#0B0E17B3', '#0B0E17F2'] as const;
@@ -44,7 +45,11 @@ export function CoverHeader({ cover, overline, title, subtitle, actions }: Cover
             locations={[0, 0.33, 1]}
             style={StyleSheet.absoluteFill}
           />
-          <Text variant="overline" color="accent-content">
+          <Text
+            variant="overline"
+            color="accent-content"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          >
             {overline}
           </Text>
           <Text
@@ -53,7 +58,9 @@ export function CoverHeader({ cover, overline, title, subtitle, actions }: Cover
           >
             {title}
           </Text>
-          <Text numberOfLines={2}>{subtitle}</Text>
+          <Text numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+            {subtitle}
+          </Text>
         </View>
       </View>
     </ThemeScope>

@@ -5,9 +5,9 @@ import { Pressable, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Icon } from '@/components/ui/icon';
 import { SearchField } from '@/components/ui/search-field';
 import { SectionedRow } from '@/components/ui/sectioned-row';
+import { SelectionIcon } from '@/components/ui/selection-icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/feedback/toast-store';
@@ -97,11 +97,7 @@ function OptionList({
                   <Text variant={isSelected ? 'body-strong' : 'body'} className="flex-1">
                     {label}
                   </Text>
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={24}
-                    color={isSelected ? 'primary' : 'content-muted'}
-                  />
+                  <SelectionIcon isSelected={isSelected} />
                 </Pressable>
               </SectionedRow>
             );

@@ -58,7 +58,7 @@ export function QueryList<Item extends { id: string }>({
         ListFooterComponent={
           query.isFetchingNextPage ? (
             <ActivityIndicator
-              aria-label={t('common.loading')}
+              accessibilityLabel={t('common.loading')}
               color={refreshProps.tintColor}
               className="p-4"
             />

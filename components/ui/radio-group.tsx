@@ -1,8 +1,8 @@
 import { Pressable, View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
+import { SelectionIcon } from '@/components/ui/selection-icon';
 
 interface RadioGroupProps<Value extends string> {
   label: string;
@@ -29,19 +29,14 @@ export function RadioGroup<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               aria-label={option.label}
+              accessibilityHint={option.detail}
               onPress={() => onChange(option.value)}
               className="active:opacity-60"
             >
               <ListRow
                 title={option.label}
                 subtitle={option.detail}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={24}
-                    color={isSelected ? 'primary' : 'content-muted'}
-                  />
-                }
+                trailing={<SelectionIcon isSelected={isSelected} />}
               />
             </Pressable>
           );

@@ -5,8 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-
-const NARROW_SCREEN_WIDTH = 360;
+import { NARROW_SCREEN_WIDTH } from '@/constants/theme';
 
 export function BackButton(props: Partial<IconButtonProps>) {
   const { t } = useTranslation();
@@ -61,14 +60,14 @@ export function ScreenHeader({
 
 /** The header of one of the four tabs. */
 export function TabHeader({ title, actions }: { title: string; actions: ReactNode }) {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 pb-2 pt-3">
       <Text
         role="heading"
-        variant={width < NARROW_SCREEN_WIDTH ? 'title' : 'display'}
+        // With a fixed line height, adjustsFontSizeToFit can shrink text to 4 points on iOS.
+        variant={width / fontScale < NARROW_SCREEN_WIDTH ? 'title' : 'display'}
         numberOfLines={1}
-        adjustsFontSizeToFit
         className="flex-1"
       >
         {title}

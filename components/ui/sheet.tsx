@@ -1,18 +1,17 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
+import { Overlay } from '@/components/ui/overlay';
+import { SheetScrollView } from '@/components/ui/sheet-scroll-view';
 import { Text } from '@/components/ui/text';
-import { useIsTopmostSheet } from '@/hooks/navigation/use-is-topmost-sheet';
 import { confirmDiscard } from '@/lib/feedback/confirmation-store';
 
 const TALL_SNAP_POINTS = ['92%'];
@@ -43,7 +42,6 @@ export function Sheet({
 }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isTopmost = useIsTopmostSheet();
 
   const requestClose = () => (hasUnsavedChanges ? confirmDiscard(onClose) : onClose());
   // The backdrop remounts if its component changes, so it reads the handler through a ref.
@@ -51,15 +49,6 @@ export function Sheet({
   useEffect(() => {
     requestCloseRef.current = requestClose;
   });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestCloseRef.current();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -88,7 +77,6 @@ export function Sheet({
       role="dialog"
       aria-label={title}
       aria-modal
-      onAccessibilityEscape={requestClose}
       className={isTall ? 'flex-1' : ''}
       style={{ paddingBottom: insets.bottom + 16 }}
     >
@@ -106,40 +94,27 @@ export function Sheet({
   );
 
   return (
-    <Portal>
-      <Animated.View
-        // Two modal siblings would hide each other from VoiceOver.
-        accessibilityViewIsModal={isTopmost}
-        exiting={FadeOut.duration(150)}
-        style={StyleSheet.absoluteFill}
+    <Overlay exiting={FadeOut.duration(150)} onRequestClose={requestClose}>
+      <BottomSheet
+        onClose={onClose}
+        // Otherwise a screen reader treats the whole sheet as one element.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + 8}
+        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+        enableDynamicSizing={!isTall}
+        enableContentPanningGesture={!hasWheel}
+        enablePanDownToClose={!hasUnsavedChanges}
+        keyboardBehavior={isTall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        backdropComponent={renderBackdrop}
+        handleComponent={SheetHandle}
+        backgroundComponent={SheetBackground}
       >
-        <BottomSheet
-          onClose={onClose}
-          // Otherwise a screen reader treats the whole sheet as one element.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={insets.top + 8}
-          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isTall}
-          enableContentPanningGesture={!hasWheel}
-          enablePanDownToClose={!hasUnsavedChanges}
-          keyboardBehavior={isTall ? 'extend' : 'interactive'}
-          keyboardBlurBehavior="restore"
-          backdropComponent={renderBackdrop}
-          handleComponent={SheetHandle}
-          backgroundComponent={SheetBackground}
-        >
-          {isTall ? (
-            content
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {content}
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </Animated.View>
-    </Portal>
+        {isTall ? content : <SheetScrollView>{content}</SheetScrollView>}
+      </BottomSheet>
+    </Overlay>
   );
 }
 

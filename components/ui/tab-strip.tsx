@@ -3,6 +3,8 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { SelectionProps } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
+import { TAB_LIST_PROPS } from '@/constants/accessibility';
+import { NARROW_SCREEN_WIDTH } from '@/constants/theme';
 import { mergeClassNames } from '@/lib/theme/class-names';
 
 /** Underlined tabs. If they overflow, the strip scrolls to keep the selected one visible. */
@@ -13,7 +15,9 @@ export function TabStrip<Value extends string>({
 }: SelectionProps<Value>) {
   const scrollViewRef = useRef<ScrollView>(null);
   const [contentWidth, setContentWidth] = useState(0);
-  const overflowWidth = Math.max(0, contentWidth - useWindowDimensions().width);
+  const windowWidth = useWindowDimensions().width;
+  const isNarrow = windowWidth < NARROW_SCREEN_WIDTH;
+  const overflowWidth = Math.max(0, contentWidth - windowWidth);
   const selectedIndex = options.findIndex((option) => option.value === value);
   const scrollOffset = (overflowWidth * selectedIndex) / (options.length - 1);
 
@@ -25,7 +29,7 @@ export function TabStrip<Value extends string>({
     <View className="border-b border-outline">
       <ScrollView
         ref={scrollViewRef}
-        role="tablist"
+        {...TAB_LIST_PROPS}
         horizontal
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={(width) => setContentWidth(width)}
@@ -37,7 +41,7 @@ export function TabStrip<Value extends string>({
             role="tab"
             aria-selected={index === selectedIndex}
             onPress={() => onChange(option.value)}
-            className="px-1.5 active:opacity-60"
+            className={mergeClassNames('active:opacity-60', isNarrow ? 'px-1' : 'px-1.5')}
           >
             <View
               className={mergeClassNames(
@@ -48,7 +52,7 @@ export function TabStrip<Value extends string>({
               <Text
                 variant="small-strong"
                 color={index === selectedIndex ? 'content' : 'content-muted'}
-                className="text-[14px]/[18px]"
+                className={isNarrow ? '' : 'text-[14px]/[18px]'}
               >
                 {option.label}
               </Text>

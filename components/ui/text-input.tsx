@@ -5,6 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
+import { MAX_FONT_SCALES } from '@/constants/accessibility';
 import { useColors } from '@/hooks/theme/use-colors';
 import { fontFamilies, typography } from '@/theme.config';
 
@@ -20,7 +21,7 @@ export function TextInput(props: TextInputProps) {
   return (
     <Input
       placeholderTextColor={colors['content-muted']}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.default}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={{
         flex: 1,

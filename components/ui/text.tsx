@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { MAX_FONT_SCALES } from '@/constants/accessibility';
 import type { ColorName } from '@/constants/theme';
 import { useColors } from '@/hooks/theme/use-colors';
 import { mergeClassNames } from '@/lib/theme/class-names';
@@ -19,7 +20,6 @@ const VARIANT_CLASSES = {
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
 
-// Type that is already large grows less with the system text size.
 const LARGE_VARIANTS: TextVariant[] = ['time', 'display', 'title'];
 
 interface TextProps extends NativeTextProps {
@@ -37,7 +37,9 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={
+        MAX_FONT_SCALES[LARGE_VARIANTS.includes(variant) ? 'compact' : 'default']
+      }
       className={mergeClassNames(VARIANT_CLASSES[variant], className)}
       style={[{ color: colors[color] }, style]}
       {...props}

@@ -54,7 +54,7 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} focusRef={field.ref} error={fieldState.error?.message}>
       <View className="flex-row items-center">
         <View className="flex-1">
           <FieldButton

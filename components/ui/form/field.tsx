@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, use, useEffect, useImperativeHandle, useRef } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
-import { Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/theme';
+import { ScrollIntoViewContext } from '@/hooks/forms/use-scroll-into-view';
 import { mergeClassNames } from '@/lib/theme/class-names';
 
 /** The props that every react-hook-form field takes. */
@@ -21,15 +22,28 @@ interface FieldProps {
   hint?: string;
   error?: string;
   counter?: ReactNode;
+  /** The controller's `field.ref`, for a control that takes no focus. An error scrolls to it. */
+  focusRef?: Ref<{ focus: () => void }>;
   className?: string;
   children: ReactNode;
 }
 
 /** A label above a control, and its error or hint below. */
-export function Field({ label, hint, error, counter, className, children }: FieldProps) {
+export function Field({ label, hint, error, counter, focusRef, className, children }: FieldProps) {
+  const viewRef = useRef<View>(null);
+  const scrollIntoView = use(ScrollIntoViewContext);
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView?.(viewRef.current) }), [
+    scrollIntoView,
+  ]);
+
+  // Neither VoiceOver nor TalkBack announces the 'alert' role by itself.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(`${label}, ${error}`);
+  }, [label, error]);
+
   const note = error ?? hint;
   return (
-    <View className={mergeClassNames('gap-1.5', className)}>
+    <View ref={viewRef} className={mergeClassNames('gap-1.5', className)}>
       <Text variant="small-strong">{label}</Text>
       {children}
       {Boolean(note ?? counter) && (

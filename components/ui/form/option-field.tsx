@@ -32,7 +32,7 @@ export function OptionField<Values extends FieldValues>({
   );
 
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} focusRef={field.ref} error={fieldState.error?.message}>
       <FieldButton
         label={fieldProps.label}
         valueText={labels.join(', ')}

@@ -14,6 +14,9 @@ import {
 import { Sheet } from '@/components/ui/sheet';
 import { useColors } from '@/hooks/theme/use-colors';
 
+// TalkBack skips a view whose opacity is 0.
+const INVISIBLE_OPACITY = 0.004;
+
 interface PickerFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values> {
   options: { value: string; label: string }[];
 }
@@ -46,7 +49,7 @@ export function PickerField<Values extends FieldValues>({
       selectedValue={field.value}
       onValueChange={(value) => field.onChange(value)}
       itemStyle={{ color: colors.content }}
-      style={!isWheel && [StyleSheet.absoluteFill, { opacity: 0 }]}
+      style={!isWheel && [StyleSheet.absoluteFill, { opacity: INVISIBLE_OPACITY }]}
     >
       {options.map((option) => (
         <Picker.Item key={option.value} value={option.value} label={option.label} />
@@ -55,7 +58,7 @@ export function PickerField<Values extends FieldValues>({
   );
 
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} focusRef={field.ref} error={fieldState.error?.message}>
       {isWheel ? (
         <FieldButton {...valueProps} label={label} onPress={() => setIsOpen(true)} />
       ) : (

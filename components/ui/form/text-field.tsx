@@ -33,6 +33,7 @@ export function TextField<Values extends FieldValues>({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 
+  const hasNextField = inputProps.returnKeyType === 'next';
   const length = countCharacters(value);
   const counter = maxLength !== undefined &&
     length > (inputProps.multiline ? 0 : maxLength * COUNTER_THRESHOLD) && (
@@ -55,7 +56,9 @@ export function TextField<Values extends FieldValues>({
             onBlur();
           }}
           secureTextEntry={secureTextEntry && !isRevealed}
-          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
+          submitBehavior={hasNextField ? 'submit' : undefined}
+          // iOS shows the return key of a number pad in a toolbar, in English by default.
+          inputAccessoryViewButtonLabel={t(hasNextField ? 'common.next' : 'common.done')}
           {...inputProps}
         />
         {secureTextEntry && (
