@@ -1,6 +1,7 @@
 """Image decoding, and re-encoding as upright JPEG without metadata."""
 
 from io import BytesIO
+from math import ceil
 from typing import BinaryIO
 
 import pillow_heif
@@ -32,8 +33,8 @@ def _decode_image(content: BinaryIO) -> Image.Image:
         if image.width * image.height > MAX_MEGAPIXELS * 1_000_000:
             raise Image.DecompressionBombError
         # A JPEG decodes faster, and in less memory, directly at a reduced scale.
-        max_edge = MAX_EDGE_PIXELS[FileVariant.PREVIEW]
-        image.draft(None, (max_edge, max_edge))
+        scale = MAX_EDGE_PIXELS[FileVariant.PREVIEW] / max(image.size)
+        image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS) from error
