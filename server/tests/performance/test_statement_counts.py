@@ -1,0 +1,59 @@
+"""Covers the lists whose feature tests do not count statements."""
+
+import pytest
+
+from tests.support.positions import create_application, create_position
+from tests.support.profiles import follow_user, insert_block
+from tests.support.schedule import create_entry
+from tests.support.shoots import add_member, create_shoot
+from tests.support.users import create_user
+
+
+@pytest.fixture
+async def position(owner, shoot):
+    return await create_position(owner, shoot)
+
+
+async def extend_every_list(app, owner, shoot, position):
+    peer, member = await create_user(app), await add_member(app, shoot)
+    await create_shoot(owner)
+    await create_position(owner, shoot)
+    await create_entry(owner, shoot, member_ids=[member.id])
+    await create_application(peer, position)
+    await create_application(owner, await create_position(peer, await create_shoot(peer)))
+    await follow_user(owner, peer)
+    await insert_block(app, owner, await create_user(app))
+
+
+@pytest.mark.parametrize(
+    "path_template",
+    [
+        "/applications",
+        "/notifications",
+        "/positions/{position[id]}/applications",
+        "/shoots",
+        "/shoots/{shoot[id]}/positions",
+        "/shoots/{shoot[id]}/schedule",
+        "/users/me/blocks",
+        "/users/{owner.id}/following",
+        "/users/{user.id}/invitable-shoots",
+    ],
+)
+async def test_statement_count_is_independent_of_row_count(
+    app, owner, user, shoot, position, sql_statements, path_template
+):
+    path = path_template.format(owner=owner, user=user, shoot=shoot, position=position)
+
+    async def count_rows_and_statements():
+        sql_statements.clear()
+        response = await owner.get(path)
+        return len(response.raise_for_status().json()["items"]), len(sql_statements)
+
+    await extend_every_list(app, owner, shoot, position)
+    initial_row_count, initial_statement_count = await count_rows_and_statements()
+
+    await extend_every_list(app, owner, shoot, position)
+    row_count, statement_count = await count_rows_and_statements()
+
+    assert row_count > initial_row_count
+    assert statement_count == initial_statement_count
