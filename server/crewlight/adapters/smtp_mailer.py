@@ -1,13 +1,16 @@
 from urllib.parse import parse_qs, unquote, urlsplit
 
+from aiosmtplib import SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.schemas import MultipartSubtypeEnum
 
-from crewlight.core.outbox import Mail
+from crewlight.core.outbox import Mail, RecipientRefusedError
 from crewlight.core.templates import render_template
 from crewlight.core.text import normalize_single_line_text
 
 SMTP_TIMEOUT_SECONDS = 10
+# RFC 5321: mailbox unavailable, user not local, mailbox name not allowed.
+INVALID_MAILBOX_CODES = {550, 551, 553}
 
 
 class SmtpMailer:
@@ -32,14 +35,18 @@ class SmtpMailer:
         )
 
     async def send_mail(self, mail: Mail) -> None:
-        await self._client.send_message(
-            MessageSchema(
-                recipients=[mail.recipient],
-                subject=normalize_single_line_text(mail.subject),
-                # A client displays the last alternative that it supports.
-                body=render_template("mail.txt", mail=mail),
-                subtype=MessageType.plain,
-                alternative_body=render_template("mail.html", mail=mail),
-                multipart_subtype=MultipartSubtypeEnum.alternative,
-            )
+        message = MessageSchema(
+            recipients=[mail.recipient],
+            subject=normalize_single_line_text(mail.subject),
+            # A client displays the last alternative that it supports.
+            body=render_template("mail.txt", mail=mail),
+            subtype=MessageType.plain,
+            alternative_body=render_template("mail.html", mail=mail),
+            multipart_subtype=MultipartSubtypeEnum.alternative,
         )
+        try:
+            await self._client.send_message(message)
+        except SMTPRecipientsRefused as error:
+            if error.recipients[0].code in INVALID_MAILBOX_CODES:
+                raise RecipientRefusedError from error
+            raise

@@ -1,6 +1,7 @@
 from urllib.parse import quote
 
 from fastapi.responses import StreamingResponse
+from sqlalchemy.ext.asyncio import async_object_session
 
 from crewlight.files.inspection import JPEG_MIME
 from crewlight.files.models import StoredFile
@@ -25,6 +26,9 @@ def build_download_headers(file_name: str | None = None) -> dict[str, str]:
 async def stream_file(
     file_store: FileStore, file: StoredFile, variant: FileVariant, headers: dict[str, str]
 ) -> StreamingResponse:
+    if session := async_object_session(file):
+        # Requests that wait for an unresponsive store would otherwise exhaust the connection pool.
+        await session.close()
     chunks, size_bytes = await file_store.read_variant(file.id, variant)
     return StreamingResponse(
         chunks,

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
@@ -33,8 +33,13 @@ class Mail(Schema):
     button: MailButton | None = None
 
 
+class RecipientRefusedError(Exception):
+    """A Mailer raises this when the recipient's mailbox does not exist, so no retry can succeed."""
+
+
 class PushBatch(Schema):
-    kind: Literal["push"] = "push"
+    # One position can alert thousands of users. Their own queue keeps a call from waiting for them.
+    kind: Literal["push", "match_push"] = "push"
     notification_ids: list[UUID]
 
 
@@ -44,12 +49,16 @@ class FileDeletion(Schema):
 
 
 OutboxPayload = Mail | PushBatch | FileDeletion
+# Each kind is a separate queue.
+PAYLOAD_KINDS = ("mail", "push", "match_push", "file_deletion")
 
 
 class OutboxMessage(Base):
     __tablename__ = "outbox_messages"
+    __table_args__ = (Index(None, "kind", "next_attempt_at"),)
 
     id: Mapped[PrimaryKey]
+    kind: Mapped[str]
     payload: Mapped[dict[str, object]] = mapped_column(JSONB)
     # The recipient of a mail. Deleting the account deletes its unsent mail.
     account_id: Mapped[UUID | None] = mapped_column(
@@ -60,7 +69,7 @@ class OutboxMessage(Base):
         ForeignKey("accounts.id", ondelete="CASCADE"), index=True
     )
     attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[CreationTime]
 
 
@@ -69,9 +78,12 @@ def enqueue_message(
     payload: OutboxPayload,
     account_id: UUID | None = None,
     actor_id: UUID | None = None,
-) -> None:
-    session.add(
-        OutboxMessage(
-            payload=payload.model_dump(mode="json"), account_id=account_id, actor_id=actor_id
-        )
+) -> OutboxMessage:
+    message = OutboxMessage(
+        kind=payload.kind,
+        payload=payload.model_dump(mode="json"),
+        account_id=account_id,
+        actor_id=actor_id,
     )
+    session.add(message)
+    return message

@@ -16,6 +16,11 @@ class DatabaseSettings(BaseSettings):
     def sqlalchemy_url(self) -> URL:
         return make_url(self.database_url.get_secret_value()).set(drivername="postgresql+psycopg")
 
+    @property
+    def connection_string(self) -> str:
+        url = self.sqlalchemy_url.set(drivername="postgresql")
+        return url.render_as_string(hide_password=False)
+
 
 class Settings(DatabaseSettings):
     """Environment variables of the API and the worker; see docs/deployment.md."""

@@ -25,6 +25,7 @@ from crewlight.files.store import FileStore, FileVariant
 MAX_FILE_MEGABYTES = 25
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024**2
 MAX_DAILY_GIGABYTES = 2
+INCOMPLETE_UPLOAD_LIFETIME = timedelta(hours=1)
 
 
 async def _check_upload_quota(session: AsyncSession, uploader_id: UUID, size_bytes: int) -> None:
@@ -45,6 +46,7 @@ async def store_file(
     content: BinaryIO,
     purpose: FilePurpose,
 ) -> UploadedFile:
+    """Validate and store `content`. This commits `session`, so call it before any other write."""
     size_bytes = content.seek(0, os.SEEK_END)
     if size_bytes == 0:
         raise EmptyFileError
@@ -53,13 +55,20 @@ async def store_file(
     inspected = await run_cpu_bound(inspect_file, content, size_bytes, purpose)
     await _check_upload_quota(session, uploader_id, size_bytes)
 
+    # The store is not transactional. This deletion removes the bytes unless the transaction that
+    # adds the row cancels it. Committing also frees the connection while the store is written.
     file_id = uuid4()
+    pending_deletion = enqueue_message(session, FileDeletion(file_id=file_id))
+    pending_deletion.next_attempt_at = get_current_time() + INCOMPLETE_UPLOAD_LIFETIME
+    await session.commit()
+
     for variant, variant_content in inspected.variants.items():
         await file_store.write_variant(file_id, variant, variant_content)
     is_document = purpose is FilePurpose.DOCUMENT
     if is_document:
         content.seek(0)
         await file_store.write_variant(file_id, FileVariant.ORIGINAL, content)
+    await session.delete(pending_deletion)
     session.add(
         StoredFile(
             id=file_id,

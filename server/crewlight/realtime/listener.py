@@ -13,9 +13,8 @@ RECONNECT_DELAY_SECONDS = 0.5
 
 
 async def _forward_events(hub: Hub) -> None:
-    url = get_settings().sqlalchemy_url.set(drivername="postgresql")
     async with await psycopg.AsyncConnection.connect(
-        url.render_as_string(hide_password=False),
+        get_settings().connection_string,
         autocommit=True,
         application_name="crewlight-listener",
         connect_timeout=5,

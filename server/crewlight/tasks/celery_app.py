@@ -8,6 +8,7 @@ from crewlight.core.database import SessionFactory, create_engine, create_sessio
 from crewlight.core.gateways import Gateways
 from crewlight.core.settings import get_settings
 from crewlight.files.store import FileStore
+from crewlight.tasks.broker import build_broker_config
 from crewlight.tasks.cleanup import delete_expired_rows, delete_orphan_files
 from crewlight.tasks.context import JobContext
 from crewlight.tasks.outbox import drain_outbox
@@ -36,16 +37,14 @@ async def _run_job(job: Job, create_gateways: GatewayFactory) -> None:
         await engine.dispose()
 
 
-def _get_broker_url() -> str:
-    settings = get_settings()
-    if settings.celery_broker_url:
-        return settings.celery_broker_url.get_secret_value()
-    return f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
-
-
 def create_celery_app(create_gateways: GatewayFactory) -> Celery:
-    app = Celery("crewlight", broker=_get_broker_url())
-    app.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+    app = Celery("crewlight")
+    app.conf.update(
+        build_broker_config(),
+        task_ignore_result=True,
+        broker_connection_max_retries=None,
+        beat_scheduler="crewlight.tasks.broker.ReconnectingScheduler",
+    )
 
     def register_job(job: Job, interval_seconds: float) -> None:
         @app.task(name=job.__name__, shared=False)

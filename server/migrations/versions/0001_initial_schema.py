@@ -114,6 +114,7 @@ def upgrade() -> None:
     op.create_table(
         "outbox_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
         sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=True),
         sa.Column("actor_id", sa.Uuid(), nullable=True),
@@ -141,9 +142,9 @@ def upgrade() -> None:
         op.f("ix_outbox_messages_actor_id"), "outbox_messages", ["actor_id"], unique=False
     )
     op.create_index(
-        op.f("ix_outbox_messages_next_attempt_at"),
+        op.f("ix_outbox_messages_kind_next_attempt_at"),
         "outbox_messages",
-        ["next_attempt_at"],
+        ["kind", "next_attempt_at"],
         unique=False,
     )
     op.create_table(
@@ -1032,7 +1033,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_photo_file_id"), table_name="users")
     op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
-    op.drop_index(op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_kind_next_attempt_at"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_actor_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_account_id"), table_name="outbox_messages")
     op.drop_table("outbox_messages")

@@ -1,4 +1,8 @@
+import pytest
+from aiosmtplib import SMTPRecipientsRefused
+
 from crewlight.adapters.smtp_mailer import SmtpMailer
+from crewlight.core.outbox import RecipientRefusedError
 from tests.support.outbox import build_mail
 
 
@@ -24,3 +28,11 @@ async def test_line_break_in_subject_adds_no_header(smtp_server):
     message = await send_and_receive_mail(smtp_server, subject="Été\r\nBcc: other@example.org")
 
     assert (message["Subject"], message["Bcc"]) == ("Été Bcc: other@example.org", None)
+
+
+@pytest.mark.parametrize(
+    ("reply_code", "expected_error"), [(550, RecipientRefusedError), (450, SMTPRecipientsRefused)]
+)
+async def test_only_permanent_refusal_is_final(smtp_server, reply_code, expected_error):
+    with pytest.raises(expected_error):
+        await send_and_receive_mail(smtp_server, recipient=f"{reply_code}@refused.example.org")

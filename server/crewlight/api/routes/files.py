@@ -1,18 +1,24 @@
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Request
 from fastapi.responses import StreamingResponse
-from starlette.datastructures import UploadFile
+from starlette.datastructures import FormData, UploadFile
+from starlette.requests import ClientDisconnect
 
 from crewlight.api.dependencies import AppFileStore, CurrentAccountId, DatabaseSession
 from crewlight.api.downloads import BINARY_RESPONSES, build_download_headers, stream_file
 from crewlight.core.errors import InvalidRequestError
 from crewlight.files import service
+from crewlight.files.errors import FileStoreUnavailableError
 from crewlight.files.models import FilePurpose
 from crewlight.files.schemas import UploadedFile
 from crewlight.files.store import FileVariant
 
+logger = logging.getLogger(__name__)
 router = APIRouter(tags=["files"])
 
 UPLOAD_SCHEMA = {
@@ -26,6 +32,18 @@ UPLOAD_SCHEMA = {
 UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
 
 
+@asynccontextmanager
+async def _open_form(request: Request) -> AsyncIterator[FormData]:
+    try:
+        async with request.form(max_files=1, max_fields=4) as form:
+            yield form
+    except ClientDisconnect as error:
+        raise InvalidRequestError from error
+    except OSError as error:
+        logger.exception("Spooling an upload to the temporary directory failed")
+        raise FileStoreUnavailableError from error
+
+
 # The form is not a parameter, because FastAPI would spool it to disk before authentication.
 @router.post("/files", status_code=201, openapi_extra={"requestBody": UPLOAD_BODY})
 async def create_file(
@@ -36,7 +54,7 @@ async def create_file(
 ) -> UploadedFile:
     # Return the connection to the pool while a slow client sends the body.
     await session.rollback()
-    async with request.form(max_files=1, max_fields=4) as form:
+    async with _open_form(request) as form:
         file, purpose = form.get("file"), form.get("purpose")
         if not isinstance(file, UploadFile) or purpose not in list(FilePurpose):
             raise InvalidRequestError
