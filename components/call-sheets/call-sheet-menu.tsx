@@ -8,11 +8,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useSaveCallSheet } from '@/hooks/call-sheets/use-save-call-sheet';
-import { useShareServerFile } from '@/hooks/files/use-share-server-file';
+import { useServerFileAction } from '@/hooks/files/use-server-file-action';
 import { useCreationId } from '@/hooks/forms/use-creation-id';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { formatDate } from '@/lib/format/dates';
-import { formatDayLabel } from '@/lib/schedule/day-label';
+import { formatLongDay } from '@/lib/format/days';
 import { canEditShootContent } from '@/lib/shoots/permissions';
 
 interface CallSheetMenuProps {
@@ -24,8 +24,8 @@ interface CallSheetMenuProps {
 export function CallSheetMenu({ shoot, date, onClose }: CallSheetMenuProps) {
   const { t } = useTranslation();
   const documentId = useCreationId();
-  const openFile = useShareServerFile('openFile');
-  const shareFile = useShareServerFile();
+  const openFile = useServerFileAction('openFile');
+  const shareFile = useServerFileAction('shareFile');
   const saveCallSheet = useSaveCallSheet(shoot.id, onClose);
   const file = {
     path: `/shoots/${shoot.id}/call-sheets/${date}`,
@@ -36,7 +36,7 @@ export function CallSheetMenu({ shoot, date, onClose }: CallSheetMenuProps) {
   return (
     <Sheet
       title={t('callSheets.title')}
-      subtitle={t('callSheets.subtitle', { day: formatDayLabel(date) })}
+      subtitle={t('callSheets.subtitle', { day: formatLongDay(date) })}
       onClose={onClose}
     >
       <RowGroup>

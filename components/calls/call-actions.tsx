@@ -11,7 +11,7 @@ import { openMap } from '@/lib/device/external-links';
 function ConfirmedLabel() {
   const { t } = useTranslation();
   return (
-    <View className="min-h-11 grow-[3] flex-row items-center justify-center gap-2 rounded-control bg-success-soft px-3.5">
+    <View className="min-h-11 grow-[3] flex-row items-center justify-center gap-1.5 rounded-control bg-success-soft px-2">
       <Icon name="checkmark-circle" color="success" />
       <Text variant="body-strong" color="success">
         {t('calls.confirm.confirmed')}
@@ -36,7 +36,7 @@ export function CallActions({ call, canConfirm }: { call: OwnCall; canConfirm: b
           isCompact
           isLoading={isPending}
           onPress={() => mutate(call.slot)}
-          className="grow-[3]"
+          className="grow-[3] gap-1.5 px-2"
         />
       )}
       {location !== null && (
@@ -46,7 +46,7 @@ export function CallActions({ call, canConfirm }: { call: OwnCall; canConfirm: b
           variant="secondary"
           isCompact
           onPress={() => openMap(location)}
-          className="grow bg-white/15"
+          className="grow-[2] gap-1.5 bg-white/15 px-2"
         />
       )}
     </View>

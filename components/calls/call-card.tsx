@@ -14,7 +14,7 @@ import { joinDetails } from '@/lib/format/text';
 function PreviousValue({ value }: { value: string }) {
   const { t } = useTranslation();
   return (
-    <Text variant="small" color="content-muted">
+    <Text variant="small" color="content-muted" numberOfLines={2}>
       {t('calls.was')}{' '}
       <Text variant="small" color="content-muted" className="line-through">
         {value}
@@ -50,7 +50,9 @@ function CallDetails({ call, heading }: { call: OwnCall; heading: string }) {
       <View className="flex-row gap-1">
         <Icon name="location-outline" size={16} color="content-muted" />
         <View className="flex-1">
-          <Text variant="small">{slot.location ?? t('calls.noLocation')}</Text>
+          <Text variant="small" numberOfLines={3}>
+            {slot.location ?? t('calls.noLocation')}
+          </Text>
           {previousLocation !== null && previousLocation !== slot.location && (
             <PreviousValue value={previousLocation} />
           )}

@@ -1,34 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-
 import { CallLoadError } from '@/components/calls/call-load-error';
 import { NextCallCard } from '@/components/calls/next-call-card';
 import { NextDayCard } from '@/components/calls/next-day-card';
 import { UnsentDayList } from '@/components/calls/unsent-day-list';
-import { RowGroup } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ListRow } from '@/components/ui/list-row';
 import { SkeletonBlock, SkeletonPulse } from '@/components/ui/skeleton';
 import { useCallDays } from '@/hooks/calls/use-calls';
 import { useCurrentTime } from '@/hooks/calls/use-current-time';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { hasUnsentCalls, selectNextDay } from '@/lib/calls/call-selection';
-import { canEditShootContent, isShootActive } from '@/lib/shoots/permissions';
-
-function PlanCallRow({ shootId }: { shootId: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <RowGroup>
-      <ListRow
-        leading={<IconTile icon="alarm-outline" />}
-        title={t('calls.plan.title')}
-        subtitle={t('calls.plan.message')}
-        onPress={() => navigation.navigate('Shoot', { shootId, tab: 'schedule' })}
-      />
-    </RowGroup>
-  );
-}
+import { canEditShootContent } from '@/lib/shoots/permissions';
 
 function EditorCallOverview({ shoot }: { shoot: ShootDetail }) {
   const query = useCallDays(shoot.id);
@@ -47,7 +26,6 @@ function EditorCallOverview({ shoot }: { shoot: ShootDetail }) {
   return (
     <>
       {nextDay && <NextDayCard shoot={shoot} day={nextDay} />}
-      {!nextDay && isShootActive(shoot) && !shoot.has_ended && <PlanCallRow shootId={shoot.id} />}
       <UnsentDayList shootId={shoot.id} days={unsentDays} />
     </>
   );

@@ -7,7 +7,8 @@ import { ConfirmationProgress } from '@/components/calls/confirmation-progress';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import type { CallDay, ShootDetail } from '@/lib/api/generated/api.schemas';
-import { formatCallDate, formatRelativeDay, formatShootDay } from '@/lib/calls/call-labels';
+import { formatRelativeDay, formatShootDay } from '@/lib/calls/call-labels';
+import { formatShortDay } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
 
 export function NextDayCard({ shoot, day }: { shoot: ShootDetail; day: CallDay }) {
@@ -16,7 +17,7 @@ export function NextDayCard({ shoot, day }: { shoot: ShootDetail; day: CallDay }
   const { date } = day;
   const slot = day.general_slot ?? day.first_slot;
   if (!slot) return null;
-  const dateLabel = formatRelativeDay(date, shoot.time_zone) ?? formatCallDate(date);
+  const dateLabel = formatRelativeDay(date, shoot.time_zone) ?? formatShortDay(date);
 
   return (
     <Card className="gap-2.5">

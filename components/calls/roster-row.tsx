@@ -9,7 +9,6 @@ import type { RosterMember } from '@/lib/api/generated/api.schemas';
 import { formatSlotTime } from '@/lib/calls/call-labels';
 import { buildSmsBody, buildSmsUrl } from '@/lib/calls/call-sms';
 import { dialPhone, openExternalUrl } from '@/lib/device/external-links';
-import { joinDetails } from '@/lib/format/text';
 
 function RosterBadges({ member }: { member: RosterMember }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ function RosterBadges({ member }: { member: RosterMember }) {
         <Badge icon="mail-unread-outline" tone="danger" label={t('calls.roster.unreachable')} />
       )}
       {member.is_unsent && <Badge tone="accent" label={t('calls.roster.unsent')} />}
-      {member.phone === null && <Badge label={t('calls.roster.noPhone')} />}
+      {member.phone === null && <Badge label={t('crew.noPhone')} />}
     </View>
   );
 }
@@ -43,7 +42,7 @@ export function RosterRow({ member, shootTitle, date }: RosterRowProps) {
             {name}
           </Text>
           <Text variant="small" color="content-muted" numberOfLines={2}>
-            {joinDetails(formatSlotTime(member.slot), member.role_label)}
+            <Text variant="small-strong">{formatSlotTime(member.slot)}</Text> {member.role_label}
           </Text>
         </View>
         {phone !== null && (
@@ -51,7 +50,7 @@ export function RosterRow({ member, shootTitle, date }: RosterRowProps) {
             <IconButton
               icon="call-outline"
               variant="muted"
-              label={t('calls.roster.call', { name })}
+              label={t('crew.call', { name })}
               onPress={() => dialPhone(phone)}
             />
             <IconButton

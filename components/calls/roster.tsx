@@ -14,8 +14,9 @@ import { useCallRoster } from '@/hooks/calls/use-calls';
 import { useCurrentTime } from '@/hooks/calls/use-current-time';
 import { useShootRoom } from '@/hooks/realtime/use-socket';
 import type { RosterMember, ShootDetail } from '@/lib/api/generated/api.schemas';
-import { formatCallDate, formatShootDay } from '@/lib/calls/call-labels';
+import { formatShootDay } from '@/lib/calls/call-labels';
 import { countRemindableMembers } from '@/lib/calls/call-selection';
+import { formatShortDay } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
 
 export function RosterSkeleton() {
@@ -40,7 +41,7 @@ export function Roster({ shoot, date }: { shoot: ShootDetail; date: string }) {
     <Screen>
       <ScreenHeader
         title={t('calls.roster.title')}
-        subtitle={joinDetails(formatCallDate(date), day && formatShootDay(day.shoot_day))}
+        subtitle={joinDetails(formatShortDay(date), day && formatShootDay(day.shoot_day))}
       />
       <QueryList
         query={query}
@@ -59,7 +60,11 @@ export function Roster({ shoot, date }: { shoot: ShootDetail; date: string }) {
             icon="alarm-outline"
             title={t('calls.roster.emptyTitle')}
             message={t('calls.roster.emptyMessage')}
-            action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
+            action={{
+              label: t('schedule.empty.action'),
+              onPress: () =>
+                navigation.navigate('ScheduleEntryEditor', { shootId: shoot.id, date }),
+            }}
           />
         }
       />

@@ -1,10 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { MenuSheet } from '@/components/ui/menu-sheet';
+import { MenuButton } from '@/components/ui/menu-button';
 import { useLeaveShoot } from '@/hooks/crew/use-member-mutations';
-import { useShareServerFile } from '@/hooks/files/use-share-server-file';
+import { useServerFileAction } from '@/hooks/files/use-server-file-action';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { requestConfirmation } from '@/lib/feedback/confirmation-store';
 import { isShootActive } from '@/lib/shoots/permissions';
@@ -13,8 +11,7 @@ const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.s
 
 export function CrewHeaderAction({ shoot }: { shoot: ShootDetail }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const fileShare = useShareServerFile();
+  const fileShare = useServerFileAction('shareFile');
   const departure = useLeaveShoot(shoot);
   const canExport = shoot.viewer_role === 'owner' || shoot.viewer_role === 'editor';
   const canLeave = shoot.viewer_role !== 'owner' && shoot.status !== 'archived';
@@ -39,32 +36,22 @@ export function CrewHeaderAction({ shoot }: { shoot: ShootDetail }) {
   }
 
   return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('crew.menu')}
-        isLoading={fileShare.isPending || departure.isPending}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MenuSheet
-          title={t('crew.menu')}
-          onClose={() => setIsOpen(false)}
-          items={[
-            canExport && {
-              icon: 'download-outline',
-              label: t('crew.export.action'),
-              onPress: exportCrew,
-            },
-            canLeave && {
-              icon: 'exit-outline',
-              label: t('crew.leave.action'),
-              isDestructive: true,
-              onPress: confirmDeparture,
-            },
-          ]}
-        />
-      )}
-    </>
+    <MenuButton
+      title={t('crew.menu')}
+      isLoading={fileShare.isPending || departure.isPending}
+      items={[
+        canExport && {
+          icon: 'download-outline',
+          label: t('crew.export.action'),
+          onPress: exportCrew,
+        },
+        canLeave && {
+          icon: 'exit-outline',
+          label: t('crew.leave.action'),
+          isDestructive: true,
+          onPress: confirmDeparture,
+        },
+      ]}
+    />
   );
 }

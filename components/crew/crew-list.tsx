@@ -12,7 +12,8 @@ import { SectionedRow } from '@/components/ui/sectioned-row';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { useCatalog } from '@/hooks/catalog/use-catalog';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
-import { countByDepartment, filterCrew } from '@/lib/crew/crew-search';
+import { filterCrew } from '@/lib/crew/crew-search';
+import { groupByDepartment } from '@/lib/crew/departments';
 import { joinDetails } from '@/lib/format/text';
 
 interface CrewListProps {
@@ -30,9 +31,9 @@ export function CrewList({ query, memberCount, onMemberPress, onInvite }: CrewLi
   const { trades } = useCatalog();
   const [searchText, setSearchText] = useState('');
   const members = query.data && filterCrew(query.data, trades, searchText);
-  const departmentCounts = countByDepartment(members ?? []);
-  const getSectionTitle = (member: CrewMember) =>
-    joinDetails(member.department_label, String(departmentCounts.get(member.department_id)));
+  const departments = groupByDepartment(members ?? []);
+  const getSectionTitle = ({ department_label: label }: CrewMember) =>
+    joinDetails(label, String(departments.get(label)?.length));
   const isOwnerAlone = query.data?.length === 1 && searchText === '';
 
   return (

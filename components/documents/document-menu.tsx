@@ -7,7 +7,7 @@ import { useDeleteDocument } from '@/hooks/documents/use-delete-document';
 import type { DocumentOverlayState } from '@/hooks/documents/use-document-overlays';
 import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
-import { formatDocumentOrigin } from '@/lib/documents/document-format';
+import { formatDocumentOrigin } from '@/lib/documents/document-labels';
 import { canDeleteDocument } from '@/lib/documents/permissions';
 import { formatFileSize } from '@/lib/files/file-size';
 import { joinDetails } from '@/lib/format/text';

@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/text';
 import { useSavedUri } from '@/hooks/documents/use-document-image';
 import type { DocumentActions } from '@/hooks/documents/use-document-overlays';
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
-import { formatDocumentOrigin } from '@/lib/documents/document-format';
+import { formatDocumentOrigin } from '@/lib/documents/document-labels';
 import { getViewedVariant } from '@/lib/documents/save-document';
 import { formatFileSize } from '@/lib/files/file-size';
-import { formatDate } from '@/lib/format/dates';
+import { formatShortDay } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
 
 const CATEGORY_TILES = {
@@ -74,7 +74,7 @@ export function DocumentRow({ shootDocument, actions }: DocumentRowProps) {
                 tone={isReplaced ? 'neutral' : 'success'}
               />
               <Text variant="small-strong" color="content-muted">
-                {formatDate(shoot_date, 'EEE d MMM')}
+                {formatShortDay(shoot_date)}
               </Text>
             </View>
           )}

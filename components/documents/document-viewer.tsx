@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { PhotoPager } from '@/components/ui/photo-pager';
 import type { DocumentOverlayState } from '@/hooks/documents/use-document-overlays';
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
-import { formatDocumentOrigin } from '@/lib/documents/document-format';
+import { formatDocumentOrigin } from '@/lib/documents/document-labels';
 
 export function DocumentViewer({ overlays }: { overlays: DocumentOverlayState }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { CategoryChips } from '@/components/documents/category-chips';
 import { DocumentMenu } from '@/components/documents/document-menu';
 import { DocumentRow } from '@/components/documents/document-row';
 import { DocumentViewer } from '@/components/documents/document-viewer';
@@ -10,21 +10,18 @@ import { PhotoRow } from '@/components/documents/photo-row';
 import { UploadFlow } from '@/components/documents/upload-flow';
 import { UploadList } from '@/components/documents/upload-list';
 import { CardSegment } from '@/components/ui/card';
-import { Chip, ChipRow } from '@/components/ui/chip';
 import { QueryList } from '@/components/ui/query-list';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonRows } from '@/components/ui/skeleton';
 import { useDocumentOverlays } from '@/hooks/documents/use-document-overlays';
 import { useDocuments } from '@/hooks/documents/use-documents';
-import { DocumentCategory, type ShootDetail } from '@/lib/api/generated/api.schemas';
+import { type ShootDetail } from '@/lib/api/generated/api.schemas';
 import {
   buildDocumentList,
   type DocumentFilter,
   type DocumentListItem,
 } from '@/lib/documents/document-list';
 import { canEditShootContent } from '@/lib/shoots/permissions';
-
-const FILTERS: DocumentFilter[] = ['all', ...Object.values(DocumentCategory)];
 
 export function DocumentsTab({ shoot }: { shoot: ShootDetail }) {
   const { t } = useTranslation();
@@ -58,19 +55,7 @@ export function DocumentsTab({ shoot }: { shoot: ShootDetail }) {
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('documents.upload.category')} className="pt-2">
-        <ChipRow>
-          {FILTERS.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`documents.filters.${value}`)}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </ChipRow>
-      </View>
+      {query.data?.length !== 0 && <CategoryChips filter={filter} onChange={setFilter} />}
       <QueryList
         // A new filter starts at the top.
         key={filter}

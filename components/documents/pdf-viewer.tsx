@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useSavedUri } from '@/hooks/documents/use-document-image';
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
 import { useServices } from '@/lib/device/services';
-import { formatDocumentOrigin } from '@/lib/documents/document-format';
+import { formatDocumentOrigin } from '@/lib/documents/document-labels';
 
 interface PdfViewerProps {
   /** Its original must be saved. */

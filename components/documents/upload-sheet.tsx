@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/button';
 import { DateTimeField } from '@/components/ui/form/date-time-field';
 import { PickerField } from '@/components/ui/form/picker-field';
 import { TextField } from '@/components/ui/form/text-field';
-import { LinkButton } from '@/components/ui/link-button';
 import { Sheet } from '@/components/ui/sheet';
 import { useUploadDocument } from '@/hooks/documents/use-upload-document';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
@@ -19,7 +18,7 @@ import {
   getUploadName,
   uploadFormSchema,
 } from '@/lib/documents/upload-form';
-import { getToday } from '@/lib/format/wall-clock';
+import { getFirstRemainingDate } from '@/lib/schedule/schedule-days';
 
 interface UploadSheetProps {
   shoot: ShootDetail;
@@ -35,10 +34,9 @@ export function UploadSheet({ shoot, files, onClose }: UploadSheetProps) {
     resolver: zodResolver(uploadFormSchema),
     defaultValues: buildUploadFormValues(files[0]),
   });
-  const { control, formState, setValue } = form;
-  const [category, shootDate] = useWatch({ control, name: ['category', 'shoot_date'] });
+  const { control, formState } = form;
+  const category = useWatch({ control, name: 'category' });
   const isSingleFile = files.length === 1;
-  const today = getToday(shoot.time_zone);
 
   const submitForm = useFormSubmit(form, async (values) => {
     if (!onlineManager.isOnline()) throw createClientError('offline');
@@ -74,23 +72,15 @@ export function UploadSheet({ shoot, files, onClose }: UploadSheetProps) {
         }))}
       />
       {isSingleFile && category === 'call_sheet' && (
-        <>
-          <DateTimeField
-            control={control}
-            name="shoot_date"
-            mode="date"
-            label={t('documents.upload.shootDate')}
-            hint={t('documents.upload.shootDateHint')}
-            suggestedValue={today < shoot.start_date ? shoot.start_date : today}
-          />
-          {shootDate !== '' && (
-            <LinkButton
-              label={t('documents.upload.clearDate')}
-              onPress={() => setValue('shoot_date', '', { shouldDirty: true })}
-              className="-my-2 self-start"
-            />
-          )}
-        </>
+        <DateTimeField
+          isClearable
+          control={control}
+          name="shoot_date"
+          mode="date"
+          label={t('documents.upload.shootDate')}
+          hint={t('documents.upload.shootDateHint')}
+          suggestedValue={getFirstRemainingDate(shoot)}
+        />
       )}
       <Button
         icon="cloud-upload-outline"

@@ -28,7 +28,7 @@ export function DirectInviteSheet({ user, onClose }: DirectInviteSheetProps) {
   return (
     <Sheet
       title={t('invites.direct.title', { name: user.display_name })}
-      subtitle={t('invites.direct.subtitle')}
+      subtitle={query.data?.length === 0 ? undefined : t('invites.direct.subtitle')}
       onClose={onClose}
     >
       <QueryView query={query} skeleton={<SkeletonRows rowCount={2} />}>

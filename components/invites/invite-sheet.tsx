@@ -28,7 +28,11 @@ export function InviteSheet({ shoot, onClose }: { shoot: ShootDetail; onClose: (
   }
 
   return (
-    <Sheet title={t('invites.link.title')} subtitle={t('invites.link.subtitle')} onClose={onClose}>
+    <Sheet
+      title={t('invites.link.title')}
+      subtitle={query.data === null && !isCreating ? undefined : t('invites.link.subtitle')}
+      onClose={onClose}
+    >
       <QueryBanner query={query} />
       <QueryView query={query} skeleton={skeleton}>
         {renderLink}

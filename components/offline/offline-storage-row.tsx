@@ -15,7 +15,7 @@ export function OfflineStorageRow() {
   const { fileStorage } = useServices();
   const sizeBytes = useSavedFileStore(({ files }) => sumFileSizes(files.values()));
 
-  function requestClear(): void {
+  function confirmDeletion(): void {
     requestConfirmation({
       title: t('offline.clear.title'),
       message: t('offline.clear.message'),
@@ -43,7 +43,7 @@ export function OfflineStorageRow() {
             variant="secondary"
             label={t('common.clear')}
             accessibilityLabel={t('offline.clear.action')}
-            onPress={requestClear}
+            onPress={confirmDeletion}
           />
         )
       }

@@ -1,25 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
-
-import { useCallSync } from '@/hooks/calls/use-call-sync';
-import { buildCrewQuery } from '@/hooks/crew/use-crew';
+import { useCallDays, useUpcomingCalls } from '@/hooks/calls/use-calls';
+import { useCrew } from '@/hooks/crew/use-crew';
 import { useDocumentSync } from '@/hooks/offline/use-document-sync';
 import { useFormerShootCleanup } from '@/hooks/offline/use-former-shoot-cleanup';
 import {
   useSavedFileCleanup,
   useShootIdsWithSavedFiles,
 } from '@/hooks/offline/use-saved-file-cleanup';
-import { useSyncedShootIds } from '@/hooks/offline/use-synced-shoots';
+import { useSyncedShootIds } from '@/hooks/offline/use-synced-shoot-ids';
 import { useShootRoom } from '@/hooks/realtime/use-socket';
-import { buildScheduleQuery } from '@/hooks/schedule/use-schedule';
+import { useSchedule } from '@/hooks/schedule/use-schedule';
 import { useMyShoots, useShoot } from '@/hooks/shoots/use-shoots';
 
 /** A mounted query refetches on every event, reconnection and foregrounding, and is persisted. */
 function ShootSync({ shootId }: { shootId: string }) {
   useShootRoom(shootId);
   useShoot(shootId);
-  useQuery(buildScheduleQuery(shootId));
-  useQuery(buildCrewQuery(shootId));
-  useCallSync(shootId);
+  useSchedule(shootId);
+  useCrew(shootId);
+  useCallDays(shootId);
+  useUpcomingCalls();
   useDocumentSync(shootId);
   return null;
 }

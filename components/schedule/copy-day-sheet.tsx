@@ -9,8 +9,8 @@ import { useCreationId } from '@/hooks/forms/use-creation-id';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
 import { useCopyDay } from '@/hooks/schedule/use-schedule-mutations';
 import type { ScheduleEntryDetail } from '@/lib/api/generated/api.schemas';
-import { formatDayLabel } from '@/lib/schedule/day-label';
-import { findNextEmptyDate, listDayEntries } from '@/lib/schedule/schedule-days';
+import { formatLongDay } from '@/lib/format/days';
+import { findFirstFreeDate, listDayEntries } from '@/lib/schedule/schedule-days';
 
 interface CopyDaySheetProps {
   shootId: string;
@@ -24,7 +24,7 @@ export function CopyDaySheet({ shootId, date, entries, onCopied, onClose }: Copy
   const { t } = useTranslation();
   const copyId = useCreationId();
   const copyDay = useCopyDay(shootId);
-  const form = useForm({ defaultValues: { target_date: findNextEmptyDate(entries, date) } });
+  const form = useForm({ defaultValues: { target_date: findFirstFreeDate(entries, date) } });
   const targetDate = useWatch({ control: form.control, name: 'target_date' });
   const { isSubmitting } = form.formState;
   const submitForm = useFormSubmit(form, async ({ target_date }) => {
@@ -37,7 +37,7 @@ export function CopyDaySheet({ shootId, date, entries, onCopied, onClose }: Copy
   return (
     <Sheet
       title={t('schedule.copy.title')}
-      subtitle={t('schedule.copy.subtitle', { day: formatDayLabel(date) })}
+      subtitle={t('schedule.copy.subtitle', { day: formatLongDay(date) })}
       onClose={onClose}
     >
       <DateTimeField

@@ -4,8 +4,8 @@ import { Pressable } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { formatDate } from '@/lib/format/dates';
+import { formatLongDay } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
-import { formatDayLabel } from '@/lib/schedule/day-label';
 import { mergeClassNames } from '@/lib/theme/class-names';
 
 const VARIANTS = {
@@ -38,7 +38,7 @@ export function DayButton({
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={joinDetails(formatDayLabel(date), !hasEntries && t('schedule.empty.title'))}
+      aria-label={joinDetails(formatLongDay(date), !hasEntries && t('schedule.empty.title'))}
       onPress={() => {
         void selectionAsync();
         onPress();

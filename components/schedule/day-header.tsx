@@ -6,7 +6,7 @@ import { CallSheetMenu } from '@/components/call-sheets/call-sheet-menu';
 import { DayCalls } from '@/components/calls/day-calls';
 import { SectionHeader } from '@/components/ui/section-header';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
-import { formatDayLabel } from '@/lib/schedule/day-label';
+import { formatLongDay } from '@/lib/format/days';
 
 interface DayHeaderProps {
   shoot: ShootDetail;
@@ -21,7 +21,7 @@ export function DayHeader({ shoot, date, hasEntries }: DayHeaderProps) {
   return (
     <View className="gap-1">
       <DayCalls shoot={shoot} date={date} />
-      <SectionHeader title={formatDayLabel(date)} action={hasEntries ? action : undefined} />
+      <SectionHeader title={formatLongDay(date)} action={hasEntries ? action : undefined} />
       {isMenuOpen && (
         <CallSheetMenu shoot={shoot} date={date} onClose={() => setIsMenuOpen(false)} />
       )}

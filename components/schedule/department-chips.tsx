@@ -2,14 +2,14 @@ import { View } from 'react-native';
 
 import type { MemberSelectionProps } from '@/components/schedule/member-picker';
 import { Chip } from '@/components/ui/chip';
+import { groupByDepartment } from '@/lib/crew/departments';
 import { joinDetails } from '@/lib/format/text';
-import { listDepartments } from '@/lib/schedule/audience';
 
 /** Each chip adds or removes all the members of a department. */
 export function DepartmentChips({ crew, memberIds, onChange }: MemberSelectionProps) {
   return (
     <View className="-my-1 flex-row flex-wrap gap-x-2">
-      {listDepartments(crew).map(({ label, members }) => {
+      {Array.from(groupByDepartment(crew), ([label, members]) => {
         const departmentMemberIds = members.map(({ id }) => id);
         const otherMemberIds = memberIds.filter((id) => !departmentMemberIds.includes(id));
         const isSelected = departmentMemberIds.every((id) => memberIds.includes(id));

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { EntryConflict } from '@/hooks/schedule/use-entry-form';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
 import { hideToast } from '@/lib/feedback/toast-store';
-import { formatDayLabel } from '@/lib/schedule/day-label';
+import { formatLongDay } from '@/lib/format/days';
 
 interface EntryConflictSheetProps {
   conflict: EntryConflict;
@@ -29,7 +29,7 @@ export function EntryConflictSheet({ conflict, crew }: EntryConflictSheetProps) 
     >
       <Card className="pb-0.5">
         <Text variant="overline" color="content-muted">
-          {formatDayLabel(conflict.storedEntry.date)}
+          {formatLongDay(conflict.storedEntry.date)}
         </Text>
         <EntrySummary entry={conflict.storedEntry} crew={crew} />
       </Card>

@@ -1,10 +1,10 @@
-import { type Control, Controller, useWatch } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/card';
 import { DateTimeField } from '@/components/ui/form/date-time-field';
-import { SwitchRow } from '@/components/ui/switch-row';
+import { FieldRow } from '@/components/ui/form/field-row';
+import { SwitchField } from '@/components/ui/form/switch-field';
 import type { EntryFormValues } from '@/lib/schedule/entry-form';
 
 const NOON = '12:00';
@@ -16,13 +16,12 @@ export function EntryTimeFields({ control }: { control: Control<EntryFormValues>
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <FieldRow>
         <DateTimeField
           mode="date"
           control={control}
           name="date"
           label={t('schedule.editor.date')}
-          className="flex-1"
         />
         <DateTimeField
           isClearable
@@ -30,34 +29,21 @@ export function EntryTimeFields({ control }: { control: Control<EntryFormValues>
           control={control}
           name="call_time"
           label={t('schedule.editor.time')}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <RowGroup>
-        <Controller
+        <SwitchField
           control={control}
           name="is_call"
-          render={({ field }) => (
-            <SwitchRow
-              title={t('schedule.editor.call')}
-              subtitle={t('schedule.editor.callHint')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label={t('schedule.editor.call')}
+          hint={t('schedule.editor.callHint')}
         />
         {canBeNextDay && (
-          <Controller
+          <SwitchField
             control={control}
             name="is_next_day"
-            render={({ field }) => (
-              <SwitchRow
-                title={t('schedule.editor.nextDay')}
-                subtitle={t('schedule.editor.nextDayHint')}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            label={t('schedule.editor.nextDay')}
+            hint={t('schedule.editor.nextDayHint')}
           />
         )}
       </RowGroup>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 
 import { DayActions } from '@/components/schedule/day-actions';
 import { DayHeader } from '@/components/schedule/day-header';
@@ -10,18 +9,18 @@ import { ScheduleSkeleton } from '@/components/schedule/schedule-skeleton';
 import { CardSegment } from '@/components/ui/card';
 import { QueryList } from '@/components/ui/query-list';
 import { useCrew } from '@/hooks/crew/use-crew';
+import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import { useSchedule } from '@/hooks/schedule/use-schedule';
 import { useSelectedDate } from '@/hooks/schedule/use-selected-date';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
-import { invalidateKeys } from '@/lib/query/query-client';
 import { buildShootKey } from '@/lib/query/query-keys';
 import { listDayEntries } from '@/lib/schedule/schedule-days';
 import { canEditShootContent } from '@/lib/shoots/permissions';
 
 export function ScheduleTab({ shoot }: { shoot: ShootDetail }) {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
-  const query = useSchedule(shoot.id);
+  // A pull also refreshes the calls and the crew that the day shows.
+  const query = useCombinedRefetch(useSchedule(shoot.id), [buildShootKey(shoot.id)]);
   const { data: crew = [] } = useCrew(shoot.id);
   const { date, selectDate } = useSelectedDate(shoot);
   const entries = query.data;
@@ -29,8 +28,6 @@ export function ScheduleTab({ shoot }: { shoot: ShootDetail }) {
   const hasEntries = dayEntries.length > 0;
   const canEdit = canEditShootContent(shoot);
 
-  // A pull also refreshes the calls and the crew that the day shows.
-  const refetch = () => invalidateKeys(queryClient, [buildShootKey(shoot.id)]);
   const openEditor = (entryId?: string) =>
     navigation.navigate('ScheduleEntryEditor', { shootId: shoot.id, date, entryId });
 
@@ -42,7 +39,7 @@ export function ScheduleTab({ shoot }: { shoot: ShootDetail }) {
       <QueryList
         // Each day starts scrolled to its call card.
         key={date}
-        query={{ ...query, refetch }}
+        query={query}
         items={dayEntries}
         header={entries && <DayHeader shoot={shoot} date={date} hasEntries={hasEntries} />}
         renderItem={(entry, index) => (

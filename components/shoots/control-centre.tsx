@@ -8,9 +8,9 @@ import { PositionsHeaderAction } from '@/components/positions/positions-header-a
 import { PositionsTab } from '@/components/positions/positions-tab';
 import { ScheduleHeaderAction } from '@/components/schedule/schedule-header-action';
 import { ScheduleTab } from '@/components/schedule/schedule-tab';
+import { OverviewHeaderAction } from '@/components/shoots/overview-header-action';
 import { OverviewTab } from '@/components/shoots/overview-tab';
 import { ShootCoverHeader } from '@/components/shoots/shoot-cover-header';
-import { ShootMenu } from '@/components/shoots/shoot-menu';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TabStrip } from '@/components/ui/tab-strip';
@@ -21,7 +21,7 @@ import { joinDetails } from '@/lib/format/text';
 import type { ShootTab } from '@/lib/navigation/routes';
 
 const TABS = [
-  { value: 'overview', Content: OverviewTab, HeaderAction: ShootMenu },
+  { value: 'overview', Content: OverviewTab, HeaderAction: OverviewHeaderAction },
   { value: 'positions', Content: PositionsTab, HeaderAction: PositionsHeaderAction },
   { value: 'crew', Content: CrewTab, HeaderAction: CrewHeaderAction },
   { value: 'schedule', Content: ScheduleTab, HeaderAction: ScheduleHeaderAction },

@@ -18,14 +18,14 @@ interface CoverFieldProps {
 export function CoverField({ control, shootId, savedCoverUrl }: CoverFieldProps) {
   const { t } = useTranslation();
   const { imagePicker } = useServices();
-  const pickWithAccess = usePhotoAccess();
+  const runWithPhotoAccess = usePhotoAccess();
   const genre = useWatch({ control, name: 'genre' });
   const { field: newFile } = useController({ control, name: 'coverFile' });
   const { field: savedFileId } = useController({ control, name: 'cover_file_id' });
   const url = newFile.value?.uri ?? (savedFileId.value ? savedCoverUrl : null);
 
   async function pickCover(): Promise<void> {
-    const [file] = await pickWithAccess(() => imagePicker.pickImages(1));
+    const [file] = await runWithPhotoAccess(() => imagePicker.pickImages(1));
     if (file) newFile.onChange(file);
   }
 

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CoverField } from '@/components/shoots/cover-field';
 import { DateTimeField } from '@/components/ui/form/date-time-field';
 import { Field } from '@/components/ui/form/field';
+import { FieldRow } from '@/components/ui/form/field-row';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { OptionField } from '@/components/ui/form/option-field';
 import { PickerField } from '@/components/ui/form/picker-field';
@@ -70,13 +70,12 @@ export function ShootForm({ shootId, savedShoot, onSaved }: ShootFormProps) {
         label={t('shoots.editor.genre')}
         options={genreOptions}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <DateTimeField
           mode="date"
           control={control}
           name="start_date"
           label={t('shoots.editor.startDate')}
-          className="flex-1"
         />
         <DateTimeField
           mode="date"
@@ -84,26 +83,23 @@ export function ShootForm({ shootId, savedShoot, onSaved }: ShootFormProps) {
           name="end_date"
           label={t('shoots.editor.endDate')}
           suggestedValue={startDate}
-          className="flex-1"
         />
-      </View>
-      <View className="flex-row gap-3">
+      </FieldRow>
+      <FieldRow>
         <TextField
           control={control}
           name="location_city"
           label={t('shoots.editor.city')}
           autoCapitalize="words"
           returnKeyType="done"
-          className="flex-1"
         />
         <OptionField
           control={control}
           name="region"
           label={t('shoots.editor.region')}
           options={regionOptions}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <Controller
         control={control}
         name="visibility"

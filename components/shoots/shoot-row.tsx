@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
@@ -7,8 +6,8 @@ import { Cover } from '@/components/ui/cover';
 import { ListRow } from '@/components/ui/list-row';
 import type { MyShoot } from '@/lib/api/generated/api.schemas';
 import { formatDateRange } from '@/lib/format/dates';
+import { countDaysUntil } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
-import { getToday } from '@/lib/format/wall-clock';
 import { isShootActive } from '@/lib/shoots/permissions';
 
 export function ShootRow({ shoot }: { shoot: MyShoot }) {
@@ -36,10 +35,7 @@ export function ShootRow({ shoot }: { shoot: MyShoot }) {
 function ProgressBadge({ shoot }: { shoot: MyShoot }) {
   const { t } = useTranslation();
   if (shoot.status === 'draft') return <Badge tone="accent" label={t('shoots.statuses.draft')} />;
-  const dayCount = differenceInCalendarDays(
-    parseISO(shoot.start_date),
-    parseISO(getToday(shoot.time_zone)),
-  );
+  const dayCount = countDaysUntil(shoot.start_date, shoot.time_zone);
   if (dayCount <= 0) return <Badge tone="success" label={t('shoots.list.shooting')} />;
   return <Badge label={t('shoots.list.startsIn', { count: dayCount })} />;
 }

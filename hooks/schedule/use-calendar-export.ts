@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 
-import { useShareServerFile } from '@/hooks/files/use-share-server-file';
+import { useServerFileAction } from '@/hooks/files/use-server-file-action';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { createCalendarLink } from '@/lib/api/generated/schedule';
 import { openExternalUrl } from '@/lib/device/external-links';
@@ -13,8 +13,8 @@ interface CalendarExport {
 }
 
 export function useCalendarExport(shoot: ShootDetail): CalendarExport {
-  const openFile = useShareServerFile('openFile');
-  const shareFile = useShareServerFile();
+  const openFile = useServerFileAction('openFile');
+  const shareFile = useServerFileAction('shareFile');
   const openLink = useMutation({
     mutationFn: () => createCalendarLink(shoot.id),
     onSuccess: ({ url }) => openExternalUrl(url),

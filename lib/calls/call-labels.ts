@@ -1,8 +1,6 @@
-import { addDays, differenceInCalendarDays, parseISO } from 'date-fns';
-
 import type { CallSlot, OwnCall, ShootDay } from '@/lib/api/generated/api.schemas';
 import { formatDate } from '@/lib/format/dates';
-import { getToday, serializeWallClock } from '@/lib/format/wall-clock';
+import { addDaysToDate, countDaysUntil, formatShortDay } from '@/lib/format/days';
 import { i18n } from '@/lib/i18n/i18n';
 
 export function formatSlotTime(slot: CallSlot): string {
@@ -19,13 +17,9 @@ export function formatShootDay(shootDay: ShootDay | null): string | null {
   );
 }
 
-export function formatCallDate(date: string): string {
-  return formatDate(date, 'EEE d MMM');
-}
-
 /** "Today" or "Tomorrow" in `timeZone`, or null for any other date. */
 export function formatRelativeDay(date: string, timeZone: string): string | null {
-  const dayOffset = differenceInCalendarDays(parseISO(date), parseISO(getToday(timeZone)));
+  const dayOffset = countDaysUntil(date, timeZone);
   if (dayOffset === 0) return i18n.t('calls.today');
   return dayOffset === 1 ? i18n.t('calls.tomorrow') : null;
 }
@@ -33,11 +27,10 @@ export function formatRelativeDay(date: string, timeZone: string): string | null
 /** A "+1" call names both dates, because "Today" or "Tomorrow" would be ambiguous. */
 export function formatCallDay({ date, slot, time_zone: timeZone }: OwnCall): string {
   if (slot.is_next_day) {
-    const nextDate = serializeWallClock(addDays(parseISO(date), 1), 'date');
     return i18n.t('calls.night', {
       start: formatDate(date, 'EEE d'),
-      end: formatCallDate(nextDate),
+      end: formatShortDay(addDaysToDate(date, 1)),
     });
   }
-  return [formatRelativeDay(date, timeZone), formatCallDate(date)].filter(Boolean).join(', ');
+  return [formatRelativeDay(date, timeZone), formatShortDay(date)].filter(Boolean).join(', ');
 }

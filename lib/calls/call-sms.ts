@@ -1,7 +1,8 @@
 import { Platform } from 'react-native';
 
 import type { RosterMember } from '@/lib/api/generated/api.schemas';
-import { formatCallDate, formatSlot } from '@/lib/calls/call-labels';
+import { formatSlot } from '@/lib/calls/call-labels';
+import { formatShortDay } from '@/lib/format/days';
 import { getFirstName } from '@/lib/format/text';
 import { i18n } from '@/lib/i18n/i18n';
 
@@ -14,7 +15,7 @@ export function buildSmsBody(member: RosterMember, shootTitle: string, date: str
   return i18n.t(`calls.sms.${member.status}`, {
     name: getFirstName(member.display_name),
     shoot: shootTitle,
-    date: formatCallDate(date),
+    date: formatShortDay(date),
     call: formatSlot(member.slot),
   });
 }

@@ -28,9 +28,3 @@ export function filterCrew(
     );
   });
 }
-
-export function countByDepartment(crew: CrewMember[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const { department_id: id } of crew) counts.set(id, (counts.get(id) ?? 0) + 1);
-  return counts;
-}

@@ -1,23 +1,8 @@
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
+import { groupByDepartment } from '@/lib/crew/departments';
 import { i18n } from '@/lib/i18n/i18n';
 
 const MAX_AUDIENCE_NAMES = 12;
-
-interface Department {
-  label: string;
-  members: CrewMember[];
-}
-
-/** `crew` is in call sheet order, so the members of a department are consecutive. */
-export function listDepartments(crew: CrewMember[]): Department[] {
-  const departments: Department[] = [];
-  for (const member of crew) {
-    const department = departments.at(-1);
-    if (department?.label === member.department_label) department.members.push(member);
-    else departments.push({ label: member.department_label, members: [member] });
-  }
-  return departments;
-}
 
 /** Names the departments that `memberIds` includes whole, then the other members. */
 export function describeAudience(memberIds: string[] | null, crew: CrewMember[]): string {
@@ -27,7 +12,7 @@ export function describeAudience(memberIds: string[] | null, crew: CrewMember[])
   const chosenIds = new Set(memberIds);
   const departmentLabels: string[] = [];
   const names: string[] = [];
-  for (const { label, members } of listDepartments(crew)) {
+  for (const [label, members] of groupByDepartment(crew)) {
     const chosenMembers = members.filter(({ id }) => chosenIds.has(id));
     if (members.length > 1 && chosenMembers.length === members.length) departmentLabels.push(label);
     else names.push(...chosenMembers.map((member) => member.display_name));

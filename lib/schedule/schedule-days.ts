@@ -1,14 +1,11 @@
-import { addDays, differenceInCalendarDays, isValid, parseISO } from 'date-fns';
+import { differenceInCalendarDays, isValid, parseISO } from 'date-fns';
 
 import type { ScheduleEntryDetail, ShootSummary } from '@/lib/api/generated/api.schemas';
-import { getToday, serializeWallClock } from '@/lib/format/wall-clock';
+import { addDaysToDate } from '@/lib/format/days';
+import { getToday } from '@/lib/format/wall-clock';
 
 // Bounds the work for a mistyped end year. A later date is listed once it has an entry.
 const MAX_SHOOT_DATE_COUNT = 1000;
-
-function addDaysToDate(date: string, dayCount: number): string {
-  return serializeWallClock(addDays(parseISO(date), dayCount), 'date');
-}
 
 export function isCalendarDate(value: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(value) && isValid(parseISO(value));
@@ -28,18 +25,25 @@ export function listDayEntries(
   return entries.filter((entry) => entry.date === date);
 }
 
+/** Today at the shoot, or its start date if that is later. */
+export function getFirstRemainingDate(shoot: ShootSummary): string {
+  const today = getToday(shoot.time_zone);
+  return today < shoot.start_date ? shoot.start_date : today;
+}
+
 /** Today or the next date with entries. Without one, the day of the shoot nearest to today. */
 export function findDefaultDate(shoot: ShootSummary, entries: ScheduleEntryDetail[]): string {
   const today = getToday(shoot.time_zone);
   const nextEntry = entries.find((entry) => entry.date >= today);
   if (nextEntry) return nextEntry.date;
   if (today > shoot.end_date) return entries.at(-1)?.date ?? shoot.end_date;
-  return today < shoot.start_date ? shoot.start_date : today;
+  return getFirstRemainingDate(shoot);
 }
 
-export function findNextEmptyDate(entries: ScheduleEntryDetail[], afterDate: string): string {
-  const plannedDates = new Set(entries.map((entry) => entry.date));
-  let date = addDaysToDate(afterDate, 1);
-  while (plannedDates.has(date)) date = addDaysToDate(date, 1);
+/** The first date from `startDate` on that none of `items` has. */
+export function findFirstFreeDate(items: { date: string }[], startDate: string): string {
+  const usedDates = new Set(items.map((item) => item.date));
+  let date = startDate;
+  while (usedDates.has(date)) date = addDaysToDate(date, 1);
   return date;
 }

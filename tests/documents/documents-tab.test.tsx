@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
@@ -8,7 +8,7 @@ import {
   buildPhotoDocument,
 } from '@/tests/support/fixtures/documents';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
-import { pressButton, pressControl } from '@/tests/support/interactions';
+import { pickDateTime, pressButton, pressControl } from '@/tests/support/interactions';
 import {
   API_BASE_URL,
   buildPage,
@@ -17,9 +17,6 @@ import {
   mockServer,
 } from '@/tests/support/mock-server';
 import { renderApp, setOnline } from '@/tests/support/render-app';
-
-// Queries skip the siblings of a modal view, which include toasts and a second sheet.
-const ABOVE_SHEET = { includeHiddenElements: true };
 
 async function openDocuments(documents: ShootDocument[] = [], viewerRole = 'editor') {
   mockRoute('get', '/shoots/shoot-1', buildShoot({ viewer_role: viewerRole }));
@@ -106,12 +103,7 @@ test('call sheet is uploaded with its shoot day', async () => {
   mockRoute('post', '/files', { id: 'file-1' });
   const onCreate = mockRoute('post', '/documents', buildCallSheetDocument());
   await pickFile('FDS jour 3.pdf');
-  await pressButton(/^Shoot day,/);
-  await fireEventAsync.changeText(
-    await screen.findByLabelText('picker', ABOVE_SHEET),
-    '2090-03-10',
-  );
-  await fireEventAsync.press(screen.getByText('Done', ABOVE_SHEET));
+  await pickDateTime('Shoot day', '2090-03-10');
 
   await pressButton('Upload');
 
@@ -174,6 +166,6 @@ test('offline upload shows a toast and keeps the form', async () => {
 
   await pressButton('Upload');
 
-  expect(await screen.findByText(/You're offline/, ABOVE_SHEET)).toBeOnTheScreen();
+  expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Risk assessment.pdf');
 });

@@ -1,6 +1,7 @@
 import { callApi, createDraft, createUser } from '@/tests/e2e/support/api';
 import { addMember } from '@/tests/e2e/support/crew';
 import { clickButton, findText } from '@/tests/e2e/support/interactions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import {
   buildLongText,
   captureScreen,
@@ -43,7 +44,12 @@ test('crew as an editor', async ({ openApp, t }) => {
 test('crew of a new shoot', async ({ openApp, t }) => {
   const owner = await createUser();
   const shoot = await createDraft(owner, { title: 'Low Tide' });
-  const page = await openApp(owner, `/shoot/${shoot.id}?tab=crew`);
+  const page = await openApp(owner, 'about:blank');
+  await captureQueryStates(page, 'crew/list', /\/members\?/, async () => {
+    await page.goto(`/shoot/${shoot.id}?tab=crew`);
+    await findText(page, shoot.title).waitFor();
+  });
+  await clickButton(page, t('common.retry'));
   await findText(page, t('crew.empty.title')).waitFor();
   await captureScreen(page, 'crew/empty');
 

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { createShoot, createUser, formatRelativeDate } from '@/tests/e2e/support/api';
 import { buildPdfFile, pickFile } from '@/tests/e2e/support/documents';
 import { clickButton, findText, pickDateTime } from '@/tests/e2e/support/interactions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import {
   buildLongText,
   captureScreen,
@@ -17,13 +18,13 @@ test('documents of a member', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), SEED_PATH);
   await page.getByText(t('offline.saved')).nth(2).waitFor();
   await captureScreen(page, 'documents/list');
+  await page.getByRole('radio', { name: t('documents.filters.other') }).click();
+  await captureScreen(page, 'documents/category-empty');
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: t('documents.filters.call_sheet') }).click();
   await findText(page, t('documents.revision.replaced')).click();
   await findText(page, t('offline.notSaved')).waitFor();
   await captureScreen(page, 'documents/call-sheets-offline');
-  await page.getByRole('radio', { name: t('documents.filters.other') }).click();
-  await captureScreen(page, 'documents/category-empty');
 });
 
 test('photos', async ({ openApp, t }) => {
@@ -81,14 +82,10 @@ test('uploads', async ({ openApp, t }) => {
 
 test('documents without a response', async ({ openApp }) => {
   const owner = await createUser();
-  const page = await openApp(owner);
-  let failRequests;
-  const failure = new Promise((resolve) => (failRequests = resolve));
-  await page.route('**/shoots/*/documents?*', (route) => failure.then(() => route.abort()));
   const shoot = await createShoot(owner, { title: 'The Last Keeper', visibility: 'private' });
-  await page.goto(`/shoot/${shoot.id}?tab=documents`);
-  await findText(page, shoot.title).waitFor();
-  await captureScreen(page, 'documents/loading', { isLoading: true });
-  failRequests();
-  await captureScreen(page, 'documents/error');
+  const page = await openApp(owner, 'about:blank');
+  await captureQueryStates(page, 'documents/list', '**/shoots/*/documents?*', async () => {
+    await page.goto(`/shoot/${shoot.id}?tab=documents`);
+    await findText(page, shoot.title).waitFor();
+  });
 });

@@ -41,11 +41,6 @@ test('invalid invite', async ({ openApp, t }) => {
   await captureScreen(page, 'invites/invalid');
 });
 
-test('invite page of the server', async ({ page }) => {
-  await page.goto((await getSeedInviteLink()).url);
-  await captureScreen(page, 'invites/web-page');
-});
-
 test('join by link', async ({ openApp, t }) => {
   const page = await openApp(await createUser(), '/my-shoots');
   await clickButton(page, t('invites.paste.title'));
@@ -64,7 +59,7 @@ for (const [name, ownerKey] of [
     const page = await openApp(await signInSeedUser(ownerKey), `/profile/${invitee.id}`);
     await clickButton(page, t('profiles.menu.label'));
     await clickButton(page, t('profiles.menu.invite'));
-    await findText(page, t('invites.direct.subtitle')).waitFor();
+    await findText(page, t('invites.direct.title', { name: 'Awa Diallo' })).waitFor();
     await captureScreen(page, `invites/${name}`);
   });
 }

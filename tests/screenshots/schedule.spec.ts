@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { callApi, createDraft, createUser, formatRelativeDate } from '@/tests/e2e/support/api';
+import { createDraft, createUser, formatRelativeDate } from '@/tests/e2e/support/api';
 import { addMember } from '@/tests/e2e/support/crew';
 import {
   clickButton,
@@ -9,7 +9,8 @@ import {
   openField,
   pickDateTime,
 } from '@/tests/e2e/support/interactions';
-import { createEntry, updateEntry } from '@/tests/e2e/support/schedule';
+import { createEntry, deleteEntry, updateEntry } from '@/tests/e2e/support/schedule';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import {
   buildLongText,
   captureScreen,
@@ -28,6 +29,7 @@ async function openSeedDay(openApp, userKey: string, dayOffset = 1) {
 
 test('schedule of a member', async ({ openApp, t }) => {
   const page = await openSeedDay(openApp, 'maelle');
+  await findText(page, t('calls.confirm.action')).waitFor();
   await captureScreen(page, 'schedule/day-member');
   await clickButton(page, t('schedule.calendar.title'));
   await captureScreen(page, 'schedule/sheet-calendar');
@@ -80,7 +82,7 @@ test('entry that someone else changes', async ({ openApp, t }) => {
   await findText(page, t('schedule.conflict.title')).waitFor();
   await captureScreen(page, 'schedule/editor-conflict');
   await clickButton(page, t('schedule.conflict.discard'));
-  await callApi(owner, 'DELETE', `/schedule-entries/${entry.id}`);
+  await deleteEntry(owner, entry);
   await findText(page, t('schedule.editor.deletedElsewhere')).waitFor();
   await captureScreen(page, 'schedule/editor-deleted');
 });
@@ -106,16 +108,10 @@ test('schedule without content', async ({ openApp, t }) => {
   const owner = await createUser();
   const draft = await createDraft(owner);
   const page = await openApp(await addMember(owner, draft), 'about:blank');
-  let releaseRequests;
-  const released = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(/\/schedule\?/, (route) => released.then(() => route.abort()));
-  await page.goto(`/shoot/${draft.id}?tab=schedule`);
-  await page.getByRole('button', { name: t('schedule.calendar.title') }).waitFor();
-  await captureScreen(page, 'schedule/day-loading', { isLoading: true });
-  releaseRequests();
-  await findText(page, t('common.errorTitle')).waitFor();
-  await captureScreen(page, 'schedule/day-error');
-  await page.unrouteAll();
+  await captureQueryStates(page, 'schedule/day', /\/schedule\?/, async () => {
+    await page.goto(`/shoot/${draft.id}?tab=schedule`);
+    await findText(page, draft.title).waitFor();
+  });
   await clickButton(page, t('common.retry'));
   await findText(page, t('schedule.empty.title')).waitFor();
   await captureScreen(page, 'schedule/day-empty-member');

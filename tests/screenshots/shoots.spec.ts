@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDraft, createUser } from '@/tests/e2e/support/api';
 import { clickButton, fillField, findText, pickDateTime } from '@/tests/e2e/support/interactions';
+import { captureQueryStates } from '@/tests/screenshots/query-states';
 import {
   buildLongText,
   captureScreen,
@@ -13,6 +14,7 @@ import {
 test('my shoots', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/my-shoots');
   await findText(page, t('shoots.list.current')).waitFor();
+  await findText(page, t('calls.confirm.action')).waitFor();
   await captureScreen(page, 'shoots/list');
   await page.context().setOffline(true);
   await findText(page, t('common.offline.title')).last().waitFor();
@@ -20,15 +22,11 @@ test('my shoots', async ({ openApp, t }) => {
 });
 
 test('my shoots without content', async ({ openApp, t }) => {
-  const page = await openApp(await createUser());
-  const pendingRoute = new Promise(
-    (resolve) => void page.route('**/shoots', resolve, { times: 1 }),
-  );
-  await page.reload();
-  await page.getByRole('tab', { name: t('common.tabs.MyShoots') }).click();
-  await captureScreen(page, 'shoots/list-loading', { isLoading: true });
-  await (await pendingRoute).abort();
-  await captureScreen(page, 'shoots/list-error');
+  const page = await openApp(await createUser(), 'about:blank');
+  await captureQueryStates(page, 'shoots/list', '**/shoots', async () => {
+    await page.goto('/my-shoots');
+    await findText(page, t('shoots.list.applications')).waitFor();
+  });
   await clickButton(page, t('common.retry'));
   await findText(page, t('shoots.list.emptyTitle')).waitFor();
   await captureScreen(page, 'shoots/list-empty');
@@ -61,6 +59,19 @@ for (const [role, userKey, shootKey] of [
   });
 }
 
+test('new draft', async ({ openApp, t }) => {
+  const owner = await createUser();
+  const draft = await createDraft(owner, { title: 'Low Tide' });
+  const page = await openApp(owner, 'about:blank');
+  await captureQueryStates(page, 'shoots/overview', `**/shoots/${draft.id}`, async () => {
+    await page.goto(`/shoot/${draft.id}`);
+    await page.getByRole('button', { name: t('common.back') }).waitFor();
+  });
+  await clickButton(page, t('common.retry'));
+  await findText(page, t('shoots.tasks.inviteCrew')).waitFor();
+  await captureScreen(page, 'shoots/overview-new');
+});
+
 test('draft with the longest values', async ({ openApp, t }) => {
   const owner = await createUser({ display_name: buildLongText(60) });
   const draft = await createDraft(owner, {
@@ -71,9 +82,19 @@ test('draft with the longest values', async ({ openApp, t }) => {
   const page = await openApp(owner, `/shoot/${draft.id}`);
   await findText(page, t('shoots.about')).waitFor();
   await captureScreen(page, 'shoots/overview-draft');
+  await clickButton(page, t('shoots.publish.action'));
+  await captureScreen(page, 'shoots/publish');
+  await clickButton(page, t('shoots.publish.confirm'));
+  await findText(page, t('shoots.publish.done')).waitFor();
+  await page.reload();
   await clickButton(page, t('shoots.menu'));
   await captureScreen(page, 'shoots/menu');
+  await clickButton(page, t('shoots.wrap.action'));
+  await captureScreen(page, 'shoots/wrap');
+  await clickButton(page, t('common.cancel'));
+  await clickButton(page, t('shoots.menu'));
   await clickButton(page, t('shoots.archive.action'));
+  await captureScreen(page, 'shoots/archive');
   await clickButton(page, t('shoots.archive.confirm'));
   await findText(page, t('shoots.archive.done')).waitFor();
   await captureScreen(page, 'shoots/overview-archived');

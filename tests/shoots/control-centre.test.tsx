@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildOwnProfile } from '@/tests/support/fixtures/profiles';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
 import { pressButton } from '@/tests/support/interactions';
-import { mockRefusal, mockRoute } from '@/tests/support/mock-server';
+import { buildPage, mockRefusal, mockRoute } from '@/tests/support/mock-server';
 import { emitSocketMessage, renderApp } from '@/tests/support/render-app';
 
 async function openShoot(overrides = {}) {
   mockRoute('get', '/shoots/shoot-1', buildShoot(overrides));
+  mockRoute('get', '/shoots/shoot-1/positions', buildPage([]));
+  mockRoute('get', '/shoots/shoot-1/calls', buildPage([]));
   const services = await renderApp('/shoot/shoot-1');
   await screen.findByText('About the shoot');
   return services;
@@ -45,6 +48,33 @@ test.each(['editor', 'member'])('%s sees no owner action', async (viewerRole) =>
   await openShoot({ status: 'draft', viewer_role: viewerRole });
 
   expect(screen.queryByRole('button', { name: /Publish shoot|Shoot options/ })).toBeNull();
+});
+
+test('task to gather the crew opens the invite sheet', async () => {
+  mockRoute('get', '/shoots/shoot-1/invite', null);
+  mockRoute('post', '/invites', null);
+  await openShoot({ member_count: 1 });
+
+  await pressButton(/^Gather your crew/);
+
+  expect(await screen.findByText('Invite your crew')).toBeOnTheScreen();
+});
+
+test('task to set a call opens a new entry on the start date', async () => {
+  await openShoot();
+
+  await pressButton(/^Set the next call/);
+
+  expect(await screen.findByRole('button', { name: 'Day, 8 Mar 2090' })).toBeOnTheScreen();
+});
+
+test('owner with a crew and no phone number is asked for one', async () => {
+  mockRoute('get', '/users/me', buildOwnProfile({ phone: null }));
+  await openShoot({ member_count: 2 });
+
+  await pressButton(/^Add your phone number/);
+
+  expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
 });
 
 test('visitor sees the public page without tabs', async () => {

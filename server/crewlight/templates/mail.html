@@ -9,9 +9,9 @@
     <style>
       @media (prefers-color-scheme: dark) {
         body { background: #0B0E17 !important; color: #F2F1EC !important; }
-        .card { border-color: #232A3D !important; background: #151A28 !important; }
+        .card { border-color: #2A3146 !important; background: #151A28 !important; }
         .brand { background: #232A3D !important; }
-        .highlight { background: #3A2B0C !important; color: #FFC75E !important; }
+        .highlight { background: #382C10 !important; color: #FFC75E !important; }
         .detail { color: #A0A7B9 !important; }
         .button { background: #FFB938 !important; color: #141A2E !important; }
       }

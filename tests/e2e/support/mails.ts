@@ -14,3 +14,7 @@ export async function verifyEmail(user) {
   await callApi(user, 'POST', '/users/me/email/code', {});
   await callApi(user, 'POST', '/users/me/email/verify', { code: (await readMail(user)).highlight });
 }
+
+export function setMailLanguage(user, locale: string) {
+  return callApi(user, 'PUT', '/users/me/language', { language: new Intl.Locale(locale).language });
+}

@@ -17,3 +17,7 @@ export function updateEntry(editor, entry, changes) {
     ...changes,
   });
 }
+
+export function deleteEntry(editor, entry) {
+  return callApi(editor, 'DELETE', `/schedule-entries/${entry.id}`);
+}

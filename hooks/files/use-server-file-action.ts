@@ -6,8 +6,8 @@ import { createExportKey } from '@/lib/offline/file-keys';
 import { saveFile } from '@/lib/offline/saved-files';
 
 /** Downloads a file that the server generates, and hands it to `action` of FileExport. */
-export function useShareServerFile(
-  action: 'shareFile' | 'openFile' = 'shareFile',
+export function useServerFileAction(
+  action: 'shareFile' | 'openFile',
 ): UseMutationResult<void, Error, ServerFile> {
   const services = useServices();
   return useMutation({
