@@ -20,6 +20,8 @@ import {
 } from '@/lib/listings/listing-cache';
 
 const REFETCH_INTERVAL_MS = 60_000;
+// A refetch reloads every loaded page in sequence, so the pages after the first are large.
+const NEXT_PAGE_SIZE = 100;
 
 type ListingQuery = Pick<
   UseQueryResult<Listing>,
@@ -32,7 +34,13 @@ export function useListings(
 ): UseInfiniteQueryResult<ListingSummary[]> {
   return useInfiniteQuery({
     queryKey: [...LISTING_SEARCH_KEY, filters, sort],
-    queryFn: ({ pageParam }) => searchListings({ ...filters, sort, cursor: pageParam }),
+    queryFn: ({ pageParam }) =>
+      searchListings({
+        ...filters,
+        sort,
+        cursor: pageParam,
+        limit: pageParam ? NEXT_PAGE_SIZE : undefined,
+      }),
     ...cursorPagination,
     select: flattenPages,
     ...useSearchQueryOptions(filters),
