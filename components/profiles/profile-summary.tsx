@@ -14,12 +14,16 @@ import { countVisibleCvItems } from '@/lib/profiles/cv-items';
 
 // Scaled with the system text size, so that the action wraps before a label breaks.
 const MIN_COUNTS_WIDTH = 190;
+// Past this length, the name and trades go below the photo, where they have the full width.
+const MAX_INLINE_TEXT_LENGTH = 70;
 
 export function ProfileSummary({ profile, action }: { profile: Profile; action?: ReactNode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const { formatLocation, getTradeLabel } = useCatalog();
+  const tradesText = joinDetails(...profile.trades.map(getTradeLabel));
+  const isStacked = (profile.display_name + tradesText).length * fontScale > MAX_INLINE_TEXT_LENGTH;
   const locationText = formatLocation(profile.city, profile.region);
   const cvItemCount = countVisibleCvItems(profile);
   const openFollowList = (relation: 'followers' | 'following') =>
@@ -27,13 +31,13 @@ export function ProfileSummary({ profile, action }: { profile: Profile; action?:
 
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-4">
+      <View className={isStacked ? 'gap-3' : 'flex-row items-center gap-4'}>
         <Avatar user={profile} size={76} />
-        <View className="flex-1">
+        <View className="shrink">
           <Text role="heading" variant="title">
             {profile.display_name}
           </Text>
-          <Text>{joinDetails(...profile.trades.map(getTradeLabel))}</Text>
+          <Text>{tradesText}</Text>
           {locationText !== '' && (
             <Text variant="small" color="content-muted">
               {locationText}
