@@ -19,7 +19,7 @@ export function RoleField<Values extends FieldValues>({
   const role: string = field.value;
 
   return (
-    <Field {...fieldProps} error={fieldState.error?.message}>
+    <Field {...fieldProps} focusRef={field.ref} error={fieldState.error?.message}>
       <FieldButton
         label={fieldProps.label}
         valueText={getTradeLabel(role) || role}

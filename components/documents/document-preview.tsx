@@ -33,7 +33,7 @@ export function DocumentPreview({ photo }: { photo: ShootDocument }) {
         />
       )}
       {previewUri === null && !error && (
-        <ActivityIndicator aria-label={t('common.loading')} color="white" />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color="white" />
       )}
     </View>
   );

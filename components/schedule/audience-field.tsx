@@ -16,13 +16,13 @@ interface AudienceFieldProps {
 export function AudienceField({ control, crew }: AudienceFieldProps) {
   const { t } = useTranslation();
   const {
-    field: { value: memberIds, onChange },
+    field: { value: memberIds, onChange, ref },
     fieldState: { error },
   } = useController({ control, name: 'member_ids' });
 
   return (
     <>
-      <Field label={t('schedule.editor.audience')} error={error?.message}>
+      <Field label={t('schedule.editor.audience')} error={error?.message} focusRef={ref}>
         <SegmentedControl
           options={[
             { value: 'everyone', label: t('schedule.audience.everyone') },
