@@ -6,6 +6,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from crewlight.api.body_limit import BodyLimitMiddleware
+from crewlight.api.cache_control import NoStoreMiddleware
 from crewlight.api.error_handlers import ErrorResponse, register_error_handlers
 from crewlight.api.pages import AppLink
 from crewlight.api.routers import ROUTERS
@@ -44,6 +45,7 @@ def create_app(extra_app_links: Sequence[AppLink] = ()) -> FastAPI:
         redoc_url=None,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,5 +1,9 @@
 import re
 import unicodedata
+from itertools import groupby
+
+# The limit of Unicode's Stream-Safe Text Format, which no language reaches.
+MAX_CONSECUTIVE_MARKS = 30
 
 # Control characters other than tab and newline, lone surrogates (PostgreSQL stores neither NUL nor
 # a surrogate), and the invisible direction and width marks that come with pasted text.
@@ -8,10 +12,18 @@ _DISALLOWED_CHARACTERS = re.compile(
 )
 
 
+def normalize_unicode(text: str) -> str:
+    """Return `text` in NFC, with each run of combining marks cut to MAX_CONSECUTIVE_MARKS."""
+    # Normalization takes quadratic time in the length of a run: minutes for a 1 MB body.
+    runs = groupby(text, key=lambda character: unicodedata.category(character).startswith("M"))
+    parts = ("".join(run)[: MAX_CONSECUTIVE_MARKS if is_mark else None] for is_mark, run in runs)
+    return unicodedata.normalize("NFC", "".join(parts))
+
+
 def normalize_multiline_text(text: str) -> str:
     """Return `text` trimmed, in NFC, with LF line endings and no control characters."""
     printable_text = _DISALLOWED_CHARACTERS.sub("", "\n".join(text.splitlines()))
-    return unicodedata.normalize("NFC", printable_text).strip()
+    return normalize_unicode(printable_text).strip()
 
 
 def normalize_single_line_text(text: str) -> str:

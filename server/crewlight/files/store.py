@@ -48,6 +48,8 @@ def _create_object_store(url: str) -> ObjectStore:
     return from_url(
         url,
         client_options={
+            # The scheme of AWS_ENDPOINT decides. obstore ignores AWS_ALLOW_HTTP here.
+            "allow_http": True,
             "connect_timeout": timedelta(seconds=2),
             "read_timeout": timedelta(seconds=6),
             # The default of 30 s includes the body, which streams at the speed of the phone.

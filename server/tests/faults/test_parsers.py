@@ -66,6 +66,10 @@ def test_text_normalization_is_idempotent(normalize, text):
     assert normalize(normalize(text)) == normalize(text)
 
 
+def test_long_run_of_combining_marks_is_truncated():
+    assert normalize_multiline_text("x" + "\u0316" * 1000 + "y") == "x" + "\u0316" * 30 + "y"
+
+
 @SETTINGS
 @given(ANY_TEXT)
 def test_search_text_contains_no_query_syntax(text):
