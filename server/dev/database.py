@@ -3,6 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from typing import LiteralString
 from uuid import uuid4
 
 import psycopg
@@ -21,6 +22,11 @@ def _connect_to_server() -> psycopg.Connection:
     return psycopg.connect(
         url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
     )
+
+
+def _execute_database_command(template: LiteralString, database_name: str) -> None:
+    with _connect_to_server() as connection:
+        connection.execute(sql.SQL(template).format(sql.Identifier(database_name)))
 
 
 def prepare_database() -> None:
@@ -44,8 +50,8 @@ def use_temporary_storage() -> Iterator[None]:
         get_settings.cache_clear()
         try:
             prepare_database()
+            # The data is disposable, so a commit need not wait for the disk.
+            _execute_database_command("ALTER DATABASE {} SET synchronous_commit = off", name)
             yield
         finally:
-            with _connect_to_server() as connection:
-                statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-                connection.execute(statement.format(sql.Identifier(name)))
+            _execute_database_command("DROP DATABASE IF EXISTS {} WITH (FORCE)", name)

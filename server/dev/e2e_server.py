@@ -10,6 +10,7 @@ import uvicorn
 from crewlight.adapters.socket_push_gateway import SocketPushGateway
 from crewlight.core.gateways import Gateways
 from crewlight.core.outbox import Mail
+from crewlight.core.templates import render_template
 from crewlight.tasks.context import JobContext
 from crewlight.tasks.outbox import drain_outbox
 from dev.database import use_temporary_storage
@@ -31,6 +32,12 @@ async def list_mails(recipient: str) -> list[Mail]:
     gateways = Gateways(mailer, SocketPushGateway(session_factory))
     await drain_outbox(JobContext(session_factory, app.state.file_store, gateways))
     return [mail for mail in mailer.mails if mail.recipient == recipient]
+
+
+@app.post("/dev/mails/html")
+async def render_mail(mail: Mail) -> str:
+    """Return the HTML part of `mail` as a JSON string."""
+    return render_template("mail.html", mail=mail)
 
 
 with use_temporary_storage():

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 
 import pytest
 import uvicorn
@@ -15,7 +16,7 @@ from dev.api_client import ApiClient
 from dev.database import use_temporary_storage
 from dev.environment import load_dev_environment
 from dev.gateways import RecordingMailer
-from tests.support.shoots import add_member, create_shoot
+from tests.support.shoots import add_member, insert_published_shoot
 from tests.support.users import create_user
 
 
@@ -25,6 +26,8 @@ async def running_app():
     with use_temporary_storage():
         app = create_app()
         async with app.router.lifespan_context(app):
+            # Exempts the imported modules from garbage collection, which would rescan them.
+            gc.freeze()
             yield app
 
 
@@ -70,9 +73,9 @@ async def user(app):
 
 
 @pytest.fixture
-async def shoot(owner):
+async def shoot(app, owner):
     """A published, public shoot of `owner`."""
-    return await create_shoot(owner)
+    return await insert_published_shoot(app, owner)
 
 
 @pytest.fixture

@@ -35,6 +35,8 @@ class PageContent:
     overline: str | None = None
     highlight: str | None = None
     paragraphs: Sequence[str] = ()
+    # Instructions, shown smaller than the paragraphs.
+    hints: Sequence[str] = ()
     # Adds a button that posts to the page's own URL.
     submit_label: str | None = None
     # Adds the buttons that open this screen in the app; see core/links.py.

@@ -11,9 +11,14 @@ from crewlight.applications.predicates import is_application_visible
 from crewlight.core.events import EventType, publish_user_event
 from crewlight.core.i18n import LocalizedText
 from crewlight.core.links import MY_APPLICATIONS_PATH, build_shoot_path
-from crewlight.notifications.delivery import NotificationContent, mail_users, notify_users
+from crewlight.notifications.delivery import (
+    NotificationContent,
+    notify_and_mail_users,
+    notify_users,
+)
 from crewlight.notifications.models import NotificationType
 from crewlight.positions.models import Position, PositionStatus
+from crewlight.shoots.memberships import list_owner_ids
 from crewlight.shoots.models import Shoot
 from crewlight.users.models import User
 
@@ -61,14 +66,10 @@ HIRING_ENDED_BODY = LocalizedText(
 )
 
 
-def _get_owner_ids(shoot: Shoot) -> list[UUID]:
-    return [shoot.owner_id] if shoot.owner_id else []
-
-
 async def publish_application_change(
     session: AsyncSession, shoot: Shoot, applicant_ids: Sequence[UUID]
 ) -> None:
-    user_ids = [*applicant_ids, *_get_owner_ids(shoot)]
+    user_ids = [*applicant_ids, *list_owner_ids(shoot)]
     await publish_user_event(session, EventType.APPLICATIONS_CHANGED, user_ids, shoot.id)
 
 
@@ -85,15 +86,14 @@ async def notify_owner(
         target_path=build_shoot_path(shoot.id, "positions"),
         actor_id=applicant.id,
     )
-    await notify_users(session, _get_owner_ids(shoot), content)
+    await notify_users(session, list_owner_ids(shoot), content)
     await publish_application_change(session, shoot, [applicant.id])
 
 
 async def _notify_applicants(
     session: AsyncSession, shoot: Shoot, applicant_ids: Sequence[UUID], content: NotificationContent
 ) -> None:
-    await notify_users(session, applicant_ids, content)
-    await mail_users(session, applicant_ids, content)
+    await notify_and_mail_users(session, applicant_ids, content)
     await publish_application_change(session, shoot, applicant_ids)
 
 

@@ -17,9 +17,10 @@ from crewlight.cv.expressions import count_wrapped_shoots, has_worked_with
 from crewlight.positions.models import Position
 from crewlight.positions.schemas import PositionSummary
 from crewlight.positions.service import get_position_shoot_id
-from crewlight.shoots.models import Shoot, Visibility
+from crewlight.shoots.models import Shoot
 from crewlight.shoots.overlaps import select_overlapping_title
 from crewlight.shoots.permissions import require_owner
+from crewlight.shoots.predicates import is_public
 from crewlight.shoots.schemas import build_shoot_summary
 from crewlight.users.models import User
 from crewlight.users.schemas import build_user_summary
@@ -39,9 +40,9 @@ def _build_my_application(
 async def list_my_applications(
     session: AsyncSession, user_id: UUID, params: PageParams
 ) -> Page[MyApplication]:
-    # A shoot that is no longer public stays visible only to its crew and waiting applicants.
+    # A shoot that is no longer public stays visible only to its crew and pending applicants.
     is_shoot_visible = or_(
-        (Shoot.visibility == Visibility.PUBLIC) & ~Shoot.is_hidden,
+        is_public(),
         Application.status == ApplicationStatus.ACCEPTED,
         is_awaiting_decision(),
     )

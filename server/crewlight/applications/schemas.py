@@ -1,10 +1,11 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
 
 from crewlight.applications.models import ApplicationStatus
+from crewlight.core.idempotency import IdempotentCreate
 from crewlight.core.schemas import MULTILINE, Schema
 from crewlight.positions.schemas import PositionSummary
 from crewlight.shoots.schemas import ShootSummary
@@ -13,8 +14,7 @@ from crewlight.users.schemas import UserSummary
 Message = Annotated[str, Field(max_length=1000), MULTILINE]
 
 
-class ApplicationCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class ApplicationCreate(IdempotentCreate):
     position_id: UUID
     message: Message = ""
     is_contact_shared: bool = False

@@ -21,6 +21,7 @@ from crewlight.applications.notifications import (
 from crewlight.applications.predicates import is_application_visible
 from crewlight.applications.schemas import ApplicationCreate
 from crewlight.core.idempotency import is_retried_create
+from crewlight.core.queries import require_scalar
 from crewlight.core.schemas import apply_changes
 from crewlight.moderation.predicates import has_no_block
 from crewlight.positions.errors import PositionNotOpenError
@@ -47,21 +48,21 @@ async def create_application(
         Application.position_id == values.position_id
     )
     if await is_retried_create(session, Application.id, values.id, ownership=is_duplicate):
-        # The user can edit the form between a lost response and the retry.
         application = await session.get_one(Application, values.id)
-        apply_changes(application, values)
+        # The user can edit the form between a lost response and the retry.
+        if application.status is ApplicationStatus.PENDING:
+            apply_changes(application, values)
         return application
     if await session.scalar(select(exists().where(is_duplicate))):
         raise DuplicateApplicationError
-    position = await session.scalar(
+    statement = (
         select(Position)
         .join(Shoot)
         .where(
             Position.id == values.position_id, is_listed(), has_no_block(user_id, Shoot.owner_id)
         )
     )
-    if position is None:
-        raise PositionNotOpenError
+    position = await require_scalar(session, statement, PositionNotOpenError)
     application = Application(applicant_id=user_id, **values.model_dump())
     session.add(application)
     await session.flush()
@@ -70,12 +71,8 @@ async def create_application(
 
 
 async def get_application_shoot_id(session: AsyncSession, application_id: UUID) -> UUID:
-    shoot_id = await session.scalar(
-        select(Position.shoot_id).join(Application).where(Application.id == application_id)
-    )
-    if shoot_id is None:
-        raise ApplicationNotFoundError
-    return shoot_id
+    statement = select(Position.shoot_id).join(Application).where(Application.id == application_id)
+    return await require_scalar(session, statement, ApplicationNotFoundError)
 
 
 async def _require_pending_application(

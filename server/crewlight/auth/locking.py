@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.errors import AccountNotFoundError
 from crewlight.auth.models import Account
+from crewlight.core.queries import require_scalar
 
 _SELECT_WITH_LOCK = select(Account).with_for_update(key_share=True)
 
@@ -20,7 +21,6 @@ async def find_and_lock_account(session: AsyncSession, email: str) -> Account | 
 
 
 async def lock_account(session: AsyncSession, account_id: UUID) -> Account:
-    account = await session.scalar(_SELECT_WITH_LOCK.filter_by(id=account_id))
-    if account is None:
-        raise AccountNotFoundError
-    return account
+    return await require_scalar(
+        session, _SELECT_WITH_LOCK.filter_by(id=account_id), AccountNotFoundError
+    )

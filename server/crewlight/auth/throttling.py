@@ -1,4 +1,7 @@
-"""Attempt limits per email address. There is none per IP address: a crew shares one hotspot."""
+"""Attempt limits per subject: an email address or user id.
+
+No limit is per IP address, because a whole crew can share one hotspot.
+"""
 
 import hashlib
 import math
@@ -21,13 +24,13 @@ class RateLimit:
     window: timedelta
 
 
-def _build_key(rate_limit: RateLimit, email: str) -> str:
-    return hashlib.sha256(f"{rate_limit.action}:{email}".encode()).hexdigest()
+def _build_key(rate_limit: RateLimit, subject: str) -> str:
+    return hashlib.sha256(f"{rate_limit.action}:{subject}".encode()).hexdigest()
 
 
-async def record_attempt(session: AsyncSession, rate_limit: RateLimit, email: str) -> None:
+async def record_attempt(session: AsyncSession, rate_limit: RateLimit, subject: str) -> None:
     """Count one attempt, or raise TooManyAttemptsError. The row lock serializes attempts."""
-    key, now = _build_key(rate_limit, email), get_current_time()
+    key, now = _build_key(rate_limit, subject), get_current_time()
     await session.execute(
         delete(AttemptCounter).where(AttemptCounter.key == key, AttemptCounter.expires_at <= now)
     )
@@ -45,6 +48,6 @@ async def record_attempt(session: AsyncSession, rate_limit: RateLimit, email: st
         raise TooManyAttemptsError(minutes=math.ceil((expires_at - now) / timedelta(minutes=1)))
 
 
-async def reset_attempts(session: AsyncSession, rate_limit: RateLimit, email: str) -> None:
-    key = _build_key(rate_limit, email)
+async def reset_attempts(session: AsyncSession, rate_limit: RateLimit, subject: str) -> None:
+    key = _build_key(rate_limit, subject)
     await session.execute(delete(AttemptCounter).where(AttemptCounter.key == key))

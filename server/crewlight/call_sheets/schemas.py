@@ -1,10 +1,6 @@
-from uuid import UUID, uuid4
-
-from pydantic import Field
-
-from crewlight.core.schemas import CalendarDate, Schema
+from crewlight.core.idempotency import IdempotentCreate
+from crewlight.core.schemas import CalendarDate
 
 
-class CallSheetCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class CallSheetCreate(IdempotentCreate):
     date: CalendarDate

@@ -13,7 +13,7 @@ from crewlight.calls.models import CallRecord
 from crewlight.calls.records import insert_missing_records, update_records
 from crewlight.calls.schemas import CallConfirmation, OwnCall
 from crewlight.calls.slots import CallSlot, compute_slot_digest
-from crewlight.calls.state import CallState, DayState
+from crewlight.calls.state import DayState, MemberCall
 from crewlight.calls.views import build_own_call
 from crewlight.core.events import EventType, publish_user_event
 from crewlight.shoots.memberships import select_member_ids
@@ -21,7 +21,7 @@ from crewlight.shoots.models import Membership, Shoot, ShootStatus
 from crewlight.shoots.permissions import lock_shoot, require_member
 
 
-async def _store_confirmation(session: AsyncSession, day: DayState, call: CallState) -> CallState:
+async def _store_confirmation(session: AsyncSession, day: DayState, call: MemberCall) -> MemberCall:
     await insert_missing_records(session, day.date, [call])
     await update_records(session, day.date, [call], confirmed_slot=call.slot)
     # Not a room event: every member would refetch once for each colleague who confirms.
@@ -32,7 +32,7 @@ async def _store_confirmation(session: AsyncSession, day: DayState, call: CallSt
         )
     )
     await publish_user_event(session, EventType.CALLS_CHANGED, viewer_ids.all(), day.shoot.id)
-    return call._replace(history=call.history._replace(confirmed_slot=call.slot))
+    return replace(call, history=call.history._replace(confirmed_slot=call.slot))
 
 
 async def confirm_call(

@@ -12,7 +12,7 @@ from crewlight.calls.models import CallRecord
 from crewlight.calls.records import is_record_of
 from crewlight.calls.schemas import CallDelivery
 from crewlight.calls.slots import compute_slot_digest
-from crewlight.calls.state import CallState, DayState
+from crewlight.calls.state import DayState, MemberCall
 from crewlight.core.events import EventType, publish_shoot_event
 from crewlight.core.i18n import LocalizedText, build_localized_text
 from crewlight.core.links import build_shoot_path
@@ -26,7 +26,7 @@ CALL_PAGE_PATH = "/call/{token}/{slot_digest}"
 
 
 async def fetch_reachable_accounts(
-    session: AsyncSession, calls: Sequence[CallState]
+    session: AsyncSession, calls: Sequence[MemberCall]
 ) -> dict[UUID, Account]:
     accounts = await session.scalars(
         select(Account).where(
@@ -38,7 +38,7 @@ async def fetch_reachable_accounts(
 
 
 async def _fetch_tokens(
-    session: AsyncSession, day: DayState, calls: Sequence[CallState]
+    session: AsyncSession, day: DayState, calls: Sequence[MemberCall]
 ) -> dict[UUID, str]:
     rows = await session.execute(
         select(CallRecord.membership_id, CallRecord.token).where(is_record_of(day.date, calls))
@@ -75,7 +75,7 @@ def _build_mail(day: DayState, message: CallMessage, account: Account, token: st
 
 
 async def deliver_messages(
-    session: AsyncSession, day: DayState, calls_by_message: Mapping[CallMessage, list[CallState]]
+    session: AsyncSession, day: DayState, calls_by_message: Mapping[CallMessage, list[MemberCall]]
 ) -> CallDelivery:
     """Deliver each message to the members of its calls, which must have a stored record."""
     all_calls = [call for calls in calls_by_message.values() for call in calls]

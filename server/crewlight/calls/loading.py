@@ -9,17 +9,15 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.calls.models import CallRecord
-from crewlight.calls.slots import CallSlot, build_slot
-from crewlight.calls.state import CallHistory, CallState, DayState
-from crewlight.schedule.call_resolution import find_general_call, find_member_call, find_shoot_day
-from crewlight.schedule.models import ScheduleEntry
+from crewlight.calls.slots import build_slot
+from crewlight.calls.state import CallHistory, DayState, MemberCall
+from crewlight.schedule.call_resolution import find_member_call, find_shoot_day
+from crewlight.schedule.models import ScheduleEntry, ScheduleEntryMember
 from crewlight.schedule.queries import fetch_entries
 from crewlight.shoots.models import Membership, Shoot
 
-_EMPTY_HISTORY = CallHistory()
 
-
-async def list_memberships(
+async def _list_memberships(
     session: AsyncSession, shoot_id: UUID, user_id: UUID | None = None
 ) -> Sequence[Membership]:
     statement = select(Membership).where(Membership.shoot_id == shoot_id)
@@ -29,16 +27,15 @@ async def list_memberships(
 
 
 async def _fetch_histories(
-    session: AsyncSession, memberships: Sequence[Membership], dates: set[datetime.date]
+    session: AsyncSession, membership_ids: Sequence[UUID], dates: set[datetime.date]
 ) -> dict[tuple[UUID, datetime.date], CallHistory]:
-    # Columns, not entities: a large crew has thousands of records.
     rows = await session.execute(
         select(
             CallRecord.membership_id,
             CallRecord.date,
             *(getattr(CallRecord, name) for name in CallHistory._fields),
         ).where(
-            CallRecord.membership_id.in_([membership.id for membership in memberships]),
+            CallRecord.membership_id.in_(membership_ids),
             CallRecord.date.in_(dates),
         )
     )
@@ -53,6 +50,7 @@ async def load_days(
     """Return one DayState for each of `day_keys`, with the calls of that shoot's `memberships`."""
     dates = {date for _, date in day_keys}
     shoot_ids = {shoot.id for shoot, _ in day_keys}
+    membership_ids = [membership.id for membership in memberships]
     is_shoot_call = ScheduleEntry.shoot_id.in_(shoot_ids) & ScheduleEntry.is_call
     call_dates_by_shoot = map_reduce(
         await session.execute(
@@ -62,10 +60,15 @@ async def load_days(
         valuefunc=lambda row: row.date,
     )
     entries_by_day = map_reduce(
-        await fetch_entries(session, is_shoot_call, ScheduleEntry.date.in_(dates)),
+        await fetch_entries(
+            session,
+            is_shoot_call,
+            ScheduleEntry.date.in_(dates),
+            member_conditions=[ScheduleEntryMember.membership_id.in_(membership_ids)],
+        ),
         keyfunc=lambda entry: (entry.shoot_id, entry.date),
     )
-    histories = await _fetch_histories(session, memberships, dates)
+    histories = await _fetch_histories(session, membership_ids, dates)
 
     def build_day(shoot: Shoot, date: datetime.date) -> DayState:
         entries = entries_by_day.get((shoot.id, date), [])
@@ -73,17 +76,12 @@ async def load_days(
             shoot=shoot,
             date=date,
             shoot_day=find_shoot_day(shoot, call_dates_by_shoot.get(shoot.id, []), date),
-            general_slot=build_slot(find_general_call(entries)),
-            slots=[
-                CallSlot(entry.call_time, entry.is_next_day, entry.location)
-                for entry in entries
-                if entry.call_time is not None
-            ],
+            entries=entries,
             calls=[
-                CallState(
+                MemberCall(
                     membership=membership,
                     slot=build_slot(find_member_call(entries, membership.user_id)),
-                    history=histories.get((membership.id, date), _EMPTY_HISTORY),
+                    history=histories.get((membership.id, date), CallHistory()),
                 )
                 for membership in memberships
                 if membership.shoot_id == shoot.id
@@ -97,6 +95,6 @@ async def load_day(
     session: AsyncSession, shoot: Shoot, date: datetime.date, user_id: UUID | None = None
 ) -> DayState:
     """Load the call of `user_id`, or those of the whole crew if it is None."""
-    memberships = await list_memberships(session, shoot.id, user_id)
+    memberships = await _list_memberships(session, shoot.id, user_id)
     [day] = await load_days(session, [(shoot, date)], memberships)
     return day

@@ -6,7 +6,7 @@ from datetime import timedelta
 from crewlight.calls.slots import CallSlot
 from crewlight.calls.state import DayState
 from crewlight.core.i18n import Language, LocalizedText, localize_date
-from crewlight.schedule.call_resolution import format_call_time
+from crewlight.schedule.call_resolution import format_call_time, localize_shoot_day
 
 NEW_TITLE = LocalizedText(
     en="Your call for {date}: {time}", fr="Votre convocation du {date}\u00a0: {time}"
@@ -19,9 +19,7 @@ REMINDER_TITLE = LocalizedText(
     en="Please confirm your call for {date}: {time}",
     fr="Confirmez votre convocation du {date}\u00a0: {time}",
 )
-SHOOT_AND_DAY = LocalizedText(
-    en="{shoot} · Day {number} of {count}", fr="{shoot} · Jour {number} sur {count}"
-)
+
 AFTER_MIDNIGHT = LocalizedText(en="After midnight, on {date}", fr="Après minuit, le {date}")
 PREVIOUS_CALL = LocalizedText(en="Was {call}", fr="Avant\u00a0: {call}")
 
@@ -52,9 +50,7 @@ def build_title(day: DayState, message: CallMessage) -> LocalizedText:
 def _format_shoot(day: DayState, language: Language) -> str:
     if day.shoot_day is None:
         return day.shoot.title
-    return SHOOT_AND_DAY.format(
-        shoot=day.shoot.title, number=day.shoot_day.day_number, count=day.shoot_day.day_count
-    ).translate(language)
+    return f"{day.shoot.title} · {localize_shoot_day(day.shoot_day).translate(language)}"
 
 
 def _format_previous_call(previous_slot: CallSlot, slot: CallSlot | None) -> str:

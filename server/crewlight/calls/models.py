@@ -1,5 +1,4 @@
 import datetime
-import secrets
 from uuid import UUID
 
 from sqlalchemy import Boolean, ForeignKey, Text, Time
@@ -7,8 +6,7 @@ from sqlalchemy.orm import Composite, Mapped, composite, mapped_column
 
 from crewlight.calls.slots import CallSlot
 from crewlight.core.models import Base
-
-TOKEN_BYTE_COUNT = 16
+from crewlight.core.tokens import generate_random_token
 
 
 def _map_slot(prefix: str) -> Composite[CallSlot | None]:
@@ -29,9 +27,7 @@ class CallRecord(Base):
     )
     date: Mapped[datetime.date] = mapped_column(primary_key=True)
     # Authorizes the mailed confirmation link.
-    token: Mapped[str] = mapped_column(
-        unique=True, default=lambda: secrets.token_hex(TOKEN_BYTE_COUNT)
-    )
+    token: Mapped[str] = mapped_column(unique=True, default=generate_random_token)
     # None before the first send, and after a cancellation was sent.
     sent_slot: Mapped[CallSlot | None] = _map_slot("sent")
     # The value that sent_slot replaced.

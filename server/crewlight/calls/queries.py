@@ -4,12 +4,14 @@ from uuid import UUID
 from sqlalchemy import exists, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewlight.calls.loading import list_memberships, load_days
+from crewlight.calls.loading import load_days
 from crewlight.calls.models import CallRecord
+from crewlight.calls.progress import count_crew_calls
 from crewlight.calls.schemas import CallDay, OwnCall
 from crewlight.calls.views import build_call_day, build_own_call
 from crewlight.core.clock import get_current_time
 from crewlight.core.pagination import Page, PageParams, fetch_page
+from crewlight.crew.service import require_membership
 from crewlight.schedule.models import ScheduleEntry, ScheduleEntryMember
 from crewlight.shoots.models import Membership, Shoot, ShootStatus
 from crewlight.shoots.permissions import EDITOR_ROLES, get_viewer_role, require_member
@@ -69,34 +71,25 @@ async def list_call_days(
 ) -> Page[CallDay]:
     """List the dates that have a call, or had one that was sent or confirmed."""
     shoot = await require_member(session, shoot_id, user_id)
-    own_memberships = await list_memberships(session, shoot_id, user_id)
-    can_edit = any(get_viewer_role(shoot, item) in EDITOR_ROLES for item in own_memberships)
-    memberships = await list_memberships(session, shoot_id) if can_edit else own_memberships
+    membership = await require_membership(session, shoot_id, user_id)
+    can_edit = get_viewer_role(shoot, membership) in EDITOR_ROLES
+    is_visible = Membership.shoot_id == shoot_id if can_edit else Membership.id == membership.id
     dates = union(
         select(ScheduleEntry.date).where(ScheduleEntry.shoot_id == shoot_id, ScheduleEntry.is_call),
-        select(CallRecord.date).where(
-            CallRecord.membership_id.in_([membership.id for membership in memberships])
-        ),
+        select(CallRecord.date).join(Membership).where(is_visible),
     ).subquery()
     page = await fetch_page(
         session,
         select(dates.c.date),
         params,
         sort_columns=[dates.c.date],
-        build_item=lambda date: date,
+        build_item=lambda date: (shoot, date),
     )
+    days = await load_days(session, page.items, [membership])
     # Past days omit the crew's progress, so that the cost does not grow as the shoot goes on.
-    min_date = _get_min_current_date()
-    past_days = await load_days(
-        session, [(shoot, date) for date in page.items if date < min_date], own_memberships
-    )
-    current_days = await load_days(
-        session, [(shoot, date) for date in page.items if date >= min_date], memberships
-    )
+    current_days = [day for day in days if day.date >= _get_min_current_date()]
+    call_counts = await count_crew_calls(session, membership, current_days) if can_edit else {}
     return Page(
-        items=[
-            *(build_call_day(day, user_id, has_progress=False) for day in past_days),
-            *(build_call_day(day, user_id, has_progress=can_edit) for day in current_days),
-        ],
+        items=[build_call_day(day, user_id, call_counts.get(day.date)) for day in days],
         next_cursor=page.next_cursor,
     )

@@ -1,4 +1,5 @@
 import datetime
+from collections import Counter
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,14 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewlight.calls.delivery import fetch_reachable_accounts
 from crewlight.calls.loading import load_day
 from crewlight.calls.schemas import CallRoster, RosterMember, RosterStatus
-from crewlight.calls.state import CallState
+from crewlight.calls.state import MemberCall
 from crewlight.calls.views import build_call_day
 from crewlight.core.i18n import Language
 from crewlight.crew.queries import list_crew
 from crewlight.shoots.permissions import require_editor
 
 
-def _get_status(call: CallState) -> RosterStatus:
+def _get_status(call: MemberCall) -> RosterStatus:
     if call.slot is None:
         return RosterStatus.CANCELLED
     return RosterStatus.CONFIRMED if call.is_confirmed else RosterStatus.UNCONFIRMED
@@ -26,7 +27,7 @@ def _get_sort_key(member: RosterMember) -> tuple[int, bool]:
 async def get_roster(
     session: AsyncSession, shoot_id: UUID, date: datetime.date, user_id: UUID, language: Language
 ) -> CallRoster:
-    """List the members called on `date`: unconfirmed first, led by those mail cannot reach."""
+    """List the members called on `date`: by status, then those whom mail cannot reach first."""
     shoot = await require_editor(session, shoot_id, user_id)
     day = await load_day(session, shoot, date)
     calls_by_user = {call.membership.user_id: call for call in day.calls}
@@ -47,6 +48,6 @@ async def get_roster(
         if (call := calls_by_user.get(member.id)) and (slot := call.slot or call.previous_slot)
     ]
     return CallRoster(
-        day=build_call_day(day, user_id, has_progress=True),
+        day=build_call_day(day, user_id, Counter(day.calls)),
         members=sorted(members, key=_get_sort_key),
     )

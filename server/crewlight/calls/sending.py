@@ -12,7 +12,7 @@ from crewlight.calls.loading import load_day
 from crewlight.calls.messages import CallMessage
 from crewlight.calls.records import insert_missing_records, update_records
 from crewlight.calls.schemas import CallDelivery
-from crewlight.calls.state import CallState, DayState
+from crewlight.calls.state import DayState, MemberCall
 from crewlight.core.clock import get_current_time
 from crewlight.shoots.permissions import require_editor
 
@@ -29,7 +29,7 @@ async def _lock_open_day(
     return day
 
 
-def _build_change_message(call: CallState) -> CallMessage:
+def _build_change_message(call: MemberCall) -> CallMessage:
     return CallMessage(call.slot, call.known_slot if call.known_slot != call.slot else None)
 
 
@@ -57,7 +57,7 @@ async def send_call(
     return await deliver_messages(session, day, calls_by_message)
 
 
-def _is_recently_reminded(call: CallState) -> bool:
+def _is_recently_reminded(call: MemberCall) -> bool:
     reminded_at = call.history.reminded_at
     return reminded_at is not None and get_current_time() - reminded_at < MIN_REMINDER_INTERVAL
 

@@ -1,13 +1,15 @@
 """The live schedule compared with what each member was sent and has confirmed."""
 
 import datetime
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import NamedTuple
 from uuid import UUID
 
-from crewlight.calls.slots import CallSlot, get_slot_start
+from crewlight.calls.slots import CallSlot, build_slot, get_slot_start
 from crewlight.core.clock import get_current_time
-from crewlight.schedule.call_resolution import ShootDay
+from crewlight.schedule.call_resolution import ShootDay, find_general_call
+from crewlight.schedule.schemas import ScheduleEntryDetail
 from crewlight.shoots.errors import MemberRequiredError
 from crewlight.shoots.models import Membership, Shoot
 
@@ -17,7 +19,7 @@ _END_OF_DAY = CallSlot(datetime.time.min, is_next_day=True, location=None)
 
 
 class CallHistory(NamedTuple):
-    """The values of a CallRecord. The defaults stand for a member who has no record."""
+    """The values of a CallRecord. The defaults represent a member who has no record."""
 
     sent_slot: CallSlot | None = None
     replaced_slot: CallSlot | None = None
@@ -26,10 +28,10 @@ class CallHistory(NamedTuple):
     reminded_at: datetime.datetime | None = None
 
 
-class CallState(NamedTuple):
+@dataclass(frozen=True)
+class CallState:
     """One member on one day. `slot` is their call in the live schedule, if they have one."""
 
-    membership: Membership
     slot: CallSlot | None
     history: CallHistory
 
@@ -60,24 +62,40 @@ class CallState(NamedTuple):
 
 
 @dataclass(frozen=True)
+class MemberCall(CallState):
+    membership: Membership
+
+
+@dataclass(frozen=True)
 class DayState:
     shoot: Shoot
     date: datetime.date
     shoot_day: ShootDay | None
-    general_slot: CallSlot | None
-    # Every call of the day, earliest first.
-    slots: list[CallSlot]
+    # The entries that are calls, earliest first.
+    entries: list[ScheduleEntryDetail]
     # One for each membership that was loaded.
-    calls: list[CallState]
+    calls: list[MemberCall]
 
-    def get_call(self, user_id: UUID) -> CallState:
+    @property
+    def slots(self) -> list[CallSlot]:
+        return [
+            CallSlot(entry.call_time, entry.is_next_day, entry.location)
+            for entry in self.entries
+            if entry.call_time is not None
+        ]
+
+    @property
+    def general_slot(self) -> CallSlot | None:
+        return build_slot(find_general_call(self.entries))
+
+    def get_call(self, user_id: UUID) -> MemberCall:
         for call in self.calls:
             if call.membership.user_id == user_id:
                 return call
         # The membership ended between the access check and the load.
         raise MemberRequiredError
 
-    def list_remindable_calls(self, sender_id: UUID) -> list[CallState]:
+    def list_remindable_calls(self, sender_id: UUID) -> list[MemberCall]:
         return [
             call
             for call in self.calls
@@ -87,13 +105,12 @@ class DayState:
     def get_start(self, slot: CallSlot) -> datetime.datetime:
         return get_slot_start(slot, self.date, self.shoot.time_zone)
 
-    @property
-    def ends_at(self) -> datetime.datetime:
-        """Midnight at the shoot, or later while a live or sent call is still current."""
-        slots = {*self.slots, *(call.known_slot for call in self.calls if call.known_slot)}
+    def get_end(self, calls: Iterable[CallState]) -> datetime.datetime:
+        """Return midnight at the shoot, or later while a live or sent call is still current."""
+        slots = {*self.slots, *(call.known_slot for call in calls if call.known_slot)}
         expiry_times = [self.get_start(slot) + CALL_GRACE_PERIOD for slot in slots]
         return max([self.get_start(_END_OF_DAY), *expiry_times])
 
     @property
     def has_ended(self) -> bool:
-        return self.ends_at <= get_current_time()
+        return self.get_end(self.calls) <= get_current_time()

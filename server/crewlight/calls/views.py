@@ -1,13 +1,14 @@
 """Builds the API's schemas from a DayState."""
 
+from collections import Counter
 from uuid import UUID
 
 from crewlight.calls.schemas import CallDay, CallProgress, OwnCall
 from crewlight.calls.slots import CallSlot
-from crewlight.calls.state import CALL_GRACE_PERIOD, CallState, DayState
+from crewlight.calls.state import CALL_GRACE_PERIOD, CallState, DayState, MemberCall
 
 
-def build_own_call(day: DayState, call: CallState, slot: CallSlot) -> OwnCall:
+def build_own_call(day: DayState, call: MemberCall, slot: CallSlot) -> OwnCall:
     history, starts_at = call.history, day.get_start(slot)
     return OwnCall(
         shoot_id=day.shoot.id,
@@ -25,13 +26,16 @@ def build_own_call(day: DayState, call: CallState, slot: CallSlot) -> OwnCall:
     )
 
 
-def _build_progress(day: DayState, viewer_id: UUID) -> CallProgress:
-    histories = [call.history for call in day.calls]
+def _build_progress(call_counts: Counter[CallState], own_call: MemberCall) -> CallProgress:
+    """`own_call` is a key of its own in `call_counts`, so that Remind can exclude the viewer."""
+    groups, histories = call_counts.items(), [call.history for call in call_counts]
     return CallProgress(
-        called_count=sum(call.slot is not None for call in day.calls),
-        confirmed_count=sum(call.is_confirmed for call in day.calls),
-        unsent_count=sum(call.is_unsent for call in day.calls),
-        remindable_count=len(day.list_remindable_calls(viewer_id)),
+        called_count=sum(count for call, count in groups if call.slot),
+        confirmed_count=sum(count for call, count in groups if call.is_confirmed),
+        unsent_count=sum(count for call, count in groups if call.is_unsent),
+        remindable_count=sum(
+            count for call, count in groups if call.is_awaiting_confirmation and call != own_call
+        ),
         sent_at=max((history.sent_at for history in histories if history.sent_at), default=None),
         reminded_at=max(
             (history.reminded_at for history in histories if history.reminded_at), default=None
@@ -39,7 +43,10 @@ def _build_progress(day: DayState, viewer_id: UUID) -> CallProgress:
     )
 
 
-def build_call_day(day: DayState, viewer_id: UUID, *, has_progress: bool) -> CallDay:
+def build_call_day(
+    day: DayState, viewer_id: UUID, call_counts: Counter[CallState] | None
+) -> CallDay:
+    """`call_counts` covers the whole crew. Without it, the day has no progress."""
     call = day.get_call(viewer_id)
     return CallDay(
         date=day.date,
@@ -47,8 +54,8 @@ def build_call_day(day: DayState, viewer_id: UUID, *, has_progress: bool) -> Cal
         general_slot=day.general_slot,
         first_slot=day.slots[0] if day.slots else None,
         expires_at=day.get_start(day.slots[-1]) + CALL_GRACE_PERIOD if day.slots else None,
-        ends_at=day.ends_at,
+        ends_at=day.get_end(call_counts or day.calls),
         own_call=build_own_call(day, call, call.slot) if call.slot else None,
         own_cancelled_slot=None if call.slot else call.previous_slot,
-        progress=_build_progress(day, viewer_id) if has_progress else None,
+        progress=_build_progress(call_counts, call) if call_counts else None,
     )

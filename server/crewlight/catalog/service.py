@@ -1,4 +1,10 @@
-"""Trades and regions, loaded once from the CSV files in data/."""
+"""Trades and regions, loaded once from the model-written CSV files in data/.
+
+Rows store these ids, so never remove or rename one. Labels, synonyms and the order of currencies
+are also copied into `users.search_vector` and the search and sort columns of `listings`. After a
+change to them, those copies stay stale until the profile or position is next changed, so ship a
+data migration that rebuilds them.
+"""
 
 import csv
 from dataclasses import dataclass

@@ -1,10 +1,16 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
+from pydantic import Field
 from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from crewlight.core.errors import ConflictError
+from crewlight.core.schemas import Schema
+
+
+class IdempotentCreate(Schema):
+    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
 
 
 async def is_retried_create(

@@ -6,7 +6,8 @@ from uuid import UUID
 
 ShootTab = Literal["overview", "positions", "crew", "schedule", "documents"]
 
-MY_APPLICATIONS_PATH = "/my-shoots?section=applications"
+MY_SHOOTS_PATH = "/my-shoots"
+MY_APPLICATIONS_PATH = f"{MY_SHOOTS_PATH}?section=applications"
 OWN_PROFILE_PATH = "/profile"
 
 

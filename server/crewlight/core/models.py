@@ -1,5 +1,6 @@
 import enum
 from datetime import datetime
+from functools import cache
 from importlib import import_module
 from pathlib import Path
 from typing import Annotated
@@ -42,6 +43,7 @@ class Base(DeclarativeBase):
     )
 
 
+@cache
 def load_metadata() -> MetaData:
     """Import every domain's models.py and return the metadata of all tables."""
     import_module("crewlight.core.outbox")

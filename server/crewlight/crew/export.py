@@ -1,7 +1,6 @@
 """The crew list as an XLSX workbook."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from io import BytesIO
 from uuid import UUID
 
@@ -9,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from xlsxwriter import Workbook  # type: ignore[import-untyped]  # It ships no type information.
 
 from crewlight.core.concurrency import run_cpu_bound
+from crewlight.core.exports import ExportedFile
 from crewlight.core.i18n import Language, LocalizedText
 from crewlight.crew.queries import list_crew
 from crewlight.crew.schemas import CrewMember
@@ -27,12 +27,6 @@ COLUMN_HEADERS = [
     LocalizedText(en="Phone", fr="Téléphone"),
     LocalizedText(en="Email", fr="E-mail"),
 ]
-
-
-@dataclass(frozen=True)
-class CrewExport:
-    file_name: str
-    content: bytes
 
 
 def _render_workbook(crew: Sequence[CrewMember], language: Language) -> bytes:
@@ -67,10 +61,11 @@ def _render_workbook(crew: Sequence[CrewMember], language: Language) -> bytes:
 
 async def export_crew(
     session: AsyncSession, shoot_id: UUID, user_id: UUID, language: Language
-) -> CrewExport:
+) -> ExportedFile:
     shoot = await require_editor(session, shoot_id, user_id)
     crew = await list_crew(session, shoot, language)
-    return CrewExport(
-        file_name=FILE_NAME.format(shoot=shoot.title).translate(language),
+    return ExportedFile(
+        name=FILE_NAME.format(shoot=shoot.title).translate(language),
+        mime=XLSX_MIME,
         content=await run_cpu_bound(_render_workbook, crew, language),
     )

@@ -5,6 +5,7 @@ from crewlight.core.i18n import LocalizedText
 from crewlight.core.links import build_shoot_path
 from crewlight.notifications.delivery import NotificationContent, notify_users
 from crewlight.notifications.models import NotificationType
+from crewlight.shoots.memberships import list_owner_ids
 from crewlight.shoots.models import Membership, Shoot
 from crewlight.users.models import User
 
@@ -22,6 +23,10 @@ REMOVED_TITLE = LocalizedText(
 )
 JOINED_TITLE = LocalizedText(en="{name} joined the crew", fr="{name} a rejoint l’équipe")
 LEFT_TITLE = LocalizedText(en="{name} left the crew", fr="{name} a quitté l’équipe")
+# It has no name, because the member's name must not outlive their account.
+ACCOUNT_DELETED_TITLE = LocalizedText(
+    en="A crew member deleted their account", fr="Un membre de l’équipe a supprimé son compte"
+)
 OWNER_BODY = LocalizedText(en="{role} · {shoot}", fr="{role} · {shoot}")
 
 
@@ -40,15 +45,15 @@ async def notify_member(
 
 
 async def notify_owner(
-    session: AsyncSession, shoot: Shoot, user: User, role: str, title: LocalizedText
+    session: AsyncSession, shoot: Shoot, role: str, title: LocalizedText, user: User | None = None
 ) -> None:
-    """Tell the owner that `user` joined or left in `role`."""
+    """Tell the owner that a member in `role` joined or left. Pass `user` if `title` names them."""
     content = NotificationContent(
         type=NotificationType.SHOOT,
-        title=title.format(name=user.display_name),
+        title=title.format(name=user.display_name) if user else title,
         body=OWNER_BODY.format(role=get_role_label(role), shoot=shoot.title),
         target_id=shoot.id,
         target_path=build_shoot_path(shoot.id, "crew"),
-        actor_id=user.id,
+        actor_id=user.id if user else None,
     )
-    await notify_users(session, [shoot.owner_id] if shoot.owner_id else [], content)
+    await notify_users(session, list_owner_ids(shoot), content)

@@ -72,7 +72,7 @@ async def get_crew_member(
     return _build_crew_member(shoot, language, *result.one())
 
 
-async def fetch_crew_page(
+async def list_crew_page(
     session: AsyncSession, shoot_id: UUID, viewer_id: UUID, params: PageParams, language: Language
 ) -> Page[CrewMember]:
     shoot = await require_member(session, shoot_id, viewer_id)

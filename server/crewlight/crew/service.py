@@ -1,11 +1,13 @@
+"""Member writes. The caller holds the shoot's lock."""
+
 from uuid import UUID
 
+from pydantic import MISSING
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.catalog.roles import parse_role
 from crewlight.core.clock import get_current_time
 from crewlight.core.events import EventType, publish_shoot_event
-from crewlight.core.i18n import Language
 from crewlight.crew.errors import MemberNotFoundError, OwnerMembershipError
 from crewlight.crew.models import MemberRemoval
 from crewlight.crew.notifications import (
@@ -14,14 +16,12 @@ from crewlight.crew.notifications import (
     ROLE_CHANGED_TITLE,
     notify_member,
 )
-from crewlight.crew.queries import get_crew_member
-from crewlight.crew.schemas import CrewMember, MemberUpdate
+from crewlight.crew.schemas import MemberUpdate
 from crewlight.shoots.memberships import find_membership
 from crewlight.shoots.models import Membership, Shoot
-from crewlight.shoots.permissions import require_owner
 
 
-async def get_membership(session: AsyncSession, shoot_id: UUID, member_id: UUID) -> Membership:
+async def require_membership(session: AsyncSession, shoot_id: UUID, member_id: UUID) -> Membership:
     membership = await find_membership(session, shoot_id, member_id)
     if membership is None:
         raise MemberNotFoundError
@@ -49,21 +49,13 @@ async def _set_editor_permission(
 
 
 async def update_member(
-    session: AsyncSession,
-    shoot_id: UUID,
-    owner_id: UUID,
-    member_id: UUID,
-    changes: MemberUpdate,
-    language: Language,
-) -> CrewMember:
-    shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
-    membership = await get_membership(session, shoot_id, member_id)
-    if isinstance(changes.role_label, str):
+    session: AsyncSession, shoot: Shoot, membership: Membership, changes: MemberUpdate
+) -> None:
+    if changes.role_label is not MISSING:
         await _set_role(session, shoot, membership, parse_role(changes.role_label))
-    if isinstance(changes.is_editor, bool):
+    if changes.is_editor is not MISSING:
         await _set_editor_permission(session, shoot, membership, changes.is_editor)
-    await publish_shoot_event(session, EventType.CREW_CHANGED, shoot_id)
-    return await get_crew_member(session, shoot, member_id, language)
+    await publish_shoot_event(session, EventType.CREW_CHANGED, shoot.id)
 
 
 async def record_removal(session: AsyncSession, shoot_id: UUID, member_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.catalog.roles import get_role_label
@@ -9,8 +9,8 @@ from crewlight.cv.models import CvEntry
 from crewlight.cv.schemas import CvEntryDetail
 from crewlight.files.schemas import build_thumbnail_url
 from crewlight.moderation.predicates import has_no_block
-from crewlight.shoots.models import Membership, Shoot, Visibility
-from crewlight.shoots.permissions import has_public_page
+from crewlight.shoots.models import Shoot
+from crewlight.shoots.predicates import has_member, has_public_page, is_public
 
 PRIVATE_TITLE = LocalizedText(en="Private production", fr="Production privée")
 
@@ -19,12 +19,11 @@ async def list_cv_entries(
     session: AsyncSession, user_id: UUID, viewer_id: UUID, language: Language
 ) -> list[CvEntryDetail]:
     """List the entries of `user_id`, latest first. Only their holder sees the hidden ones."""
-    is_member = exists().where(Membership.shoot_id == Shoot.id, Membership.user_id == viewer_id)
-    # An archived public shoot has no page any more, but its title is no secret.
-    is_public = (Shoot.visibility == Visibility.PUBLIC) & ~Shoot.is_hidden
+    is_member = has_member(viewer_id)
+    # An archived public shoot has no page, but its title stays public.
     has_page = has_public_page() & has_no_block(viewer_id, Shoot.owner_id)
     statement = (
-        select(CvEntry, Shoot, is_member | is_public, is_member | has_page)
+        select(CvEntry, Shoot, is_member | is_public(), is_member | has_page)
         .join_from(CvEntry, Shoot)
         .where(CvEntry.user_id == user_id)
         .order_by(Shoot.end_date.desc(), CvEntry.id)

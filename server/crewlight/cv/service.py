@@ -20,6 +20,15 @@ async def create_cv_entries(session: AsyncSession, shoot_id: UUID) -> None:
     )
 
 
+async def update_cv_entry_role(session: AsyncSession, membership: Membership) -> None:
+    """Copy the role of `membership` to its entry, which exists once the shoot has wrapped."""
+    await session.execute(
+        update(CvEntry)
+        .filter_by(user_id=membership.user_id, shoot_id=membership.shoot_id)
+        .values(role=membership.role)
+    )
+
+
 async def set_cv_entry_visibility(
     session: AsyncSession, entry_id: UUID, user_id: UUID, *, is_hidden: bool
 ) -> None:

@@ -1,10 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import BeforeValidator, Field
 
+from crewlight.core.idempotency import IdempotentCreate
 from crewlight.core.schemas import CalendarDate, Schema
 from crewlight.documents.models import DocumentCategory
 from crewlight.files.names import MAX_NAME_BYTES, normalize_file_name
@@ -21,8 +22,7 @@ class RevisionStatus(StrEnum):
     REPLACED = "replaced"
 
 
-class DocumentCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class DocumentCreate(IdempotentCreate):
     shoot_id: UUID
     file_id: UUID
     name: DocumentName

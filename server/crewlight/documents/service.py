@@ -1,10 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.events import EventType, publish_shoot_event
 from crewlight.core.idempotency import is_retried_create
+from crewlight.core.queries import enforce_row_limit
 from crewlight.documents.errors import DocumentLimitError, UploaderRequiredError
 from crewlight.documents.models import Document, DocumentCategory
 from crewlight.documents.notifications import notify_crew
@@ -33,12 +34,6 @@ async def _find_retried_document_id(
     return document.id
 
 
-async def _check_document_limit(session: AsyncSession, shoot_id: UUID) -> None:
-    result = await session.execute(select(func.count()).where(Document.shoot_id == shoot_id))
-    if result.scalar_one() >= MAX_DOCUMENTS_PER_SHOOT:
-        raise DocumentLimitError(max_count=MAX_DOCUMENTS_PER_SHOOT)
-
-
 async def create_document(
     session: AsyncSession, user_id: UUID, values: DocumentCreate
 ) -> ShootDocument:
@@ -46,7 +41,9 @@ async def create_document(
     if retried_id := await _find_retried_document_id(session, user_id, values):
         return await load_document(session, retried_id)
     await require_own_file(session, values.file_id, user_id, FilePurpose.DOCUMENT)
-    await _check_document_limit(session, shoot.id)
+    await enforce_row_limit(
+        session, Document.shoot_id == shoot.id, MAX_DOCUMENTS_PER_SHOOT, DocumentLimitError
+    )
 
     row = Document(uploader_id=user_id, **values.model_dump())
     if row.category is not DocumentCategory.CALL_SHEET:

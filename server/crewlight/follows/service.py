@@ -4,6 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewlight.core.queries import require_scalar
 from crewlight.follows.errors import SelfFollowError
 from crewlight.follows.models import Follow
 from crewlight.follows.predicates import is_visible_to
@@ -12,12 +13,8 @@ from crewlight.users.models import User
 
 
 async def require_visible_user(session: AsyncSession, user_id: UUID, viewer_id: UUID) -> User:
-    user = await session.scalar(
-        select(User).where(User.id == user_id, is_visible_to(viewer_id, User.id))
-    )
-    if user is None:
-        raise UserNotFoundError
-    return user
+    statement = select(User).where(User.id == user_id, is_visible_to(viewer_id, User.id))
+    return await require_scalar(session, statement, UserNotFoundError)
 
 
 async def follow_user(session: AsyncSession, follower_id: UUID, followee_id: UUID) -> None:

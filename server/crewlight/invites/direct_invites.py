@@ -8,47 +8,29 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.errors import TooManyAttemptsError
 from crewlight.auth.throttling import RateLimit, record_attempt
-from crewlight.core.i18n import LocalizedText
-from crewlight.core.links import build_invite_path
 from crewlight.core.pagination import Page, PageParams, fetch_page
-from crewlight.invites.descriptions import describe_shoot
+from crewlight.follows.service import require_visible_user
 from crewlight.invites.errors import DirectInviteLimitError, InviteeIsMemberError
 from crewlight.invites.links import replace_invite
 from crewlight.invites.models import Invite
-from crewlight.invites.predicates import has_member, is_pending_direct_invite
+from crewlight.invites.notifications import notify_invitee
+from crewlight.invites.predicates import is_pending_direct_invite
 from crewlight.invites.schemas import InvitableShoot, InviteeStatus
-from crewlight.moderation.predicates import has_no_block
-from crewlight.notifications.delivery import NotificationContent, mail_users, notify_users
-from crewlight.notifications.models import NotificationType
 from crewlight.shoots.memberships import find_membership
 from crewlight.shoots.models import ACTIVE_STATUSES, Shoot
 from crewlight.shoots.permissions import require_owner
+from crewlight.shoots.predicates import has_member
 from crewlight.shoots.schemas import build_shoot_summary
-from crewlight.users.errors import UserNotFoundError
-from crewlight.users.models import User
 
 SENDER_RATE_LIMIT = RateLimit("direct_invite", max_attempts=100, window=timedelta(days=1))
 INVITEE_RATE_LIMIT = RateLimit("direct_invite_to_user", max_attempts=3, window=timedelta(days=1))
-
-INVITED_TITLE = LocalizedText(
-    en="{name} invited you to {shoot}", fr="{name} vous invite sur {shoot}"
-)
-
-
-async def _get_invitee(session: AsyncSession, owner_id: UUID, invitee_id: UUID) -> User:
-    invitee = await session.scalar(
-        select(User).where(User.id == invitee_id, has_no_block(owner_id, invitee_id))
-    )
-    if invitee is None:
-        raise UserNotFoundError
-    return invitee
 
 
 async def list_invitable_shoots(
     session: AsyncSession, owner_id: UUID, invitee_id: UUID, params: PageParams
 ) -> Page[InvitableShoot]:
     """List the shoots of `owner_id` that still take members, soonest first."""
-    await _get_invitee(session, owner_id, invitee_id)
+    await require_visible_user(session, invitee_id, owner_id)
     is_invited = exists().where(Invite.shoot_id == Shoot.id, is_pending_direct_invite(invitee_id))
     invitee_status = case(
         (has_member(invitee_id), InviteeStatus.MEMBER.value),
@@ -86,7 +68,7 @@ async def send_direct_invite(
 ) -> None:
     """Notify and mail `invitee_id`, unless an invite to this shoot is still pending."""
     shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
-    invitee = await _get_invitee(session, owner_id, invitee_id)
+    invitee = await require_visible_user(session, invitee_id, owner_id)
     if await find_membership(session, shoot_id, invitee_id):
         raise InviteeIsMemberError(name=invitee.display_name)
     pending_invite_id = await session.scalar(
@@ -98,14 +80,4 @@ async def send_direct_invite(
         return
     await _enforce_rate_limits(session, owner_id, invitee_id)
     invite = await replace_invite(session, shoot, owner_id, invitee_id)
-    owner = await session.get_one(User, owner_id)
-    content = NotificationContent(
-        type=NotificationType.INVITE,
-        title=INVITED_TITLE.format(name=owner.display_name, shoot=shoot.title),
-        body=describe_shoot(shoot),
-        target_id=invite.id,
-        target_path=build_invite_path(invite.token),
-        actor_id=owner_id,
-    )
-    await notify_users(session, [invitee_id], content)
-    await mail_users(session, [invitee_id], content)
+    await notify_invitee(session, shoot, invite, invitee_id)

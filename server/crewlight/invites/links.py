@@ -6,6 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.events import EventType, publish_user_event
+from crewlight.core.queries import require_scalar
 from crewlight.invites.errors import InvalidInviteError
 from crewlight.invites.models import Invite
 from crewlight.invites.predicates import is_active_invite
@@ -56,9 +57,9 @@ async def get_or_create_link(session: AsyncSession, shoot_id: UUID, owner_id: UU
 
 
 async def revoke_invite(session: AsyncSession, token: str, owner_id: UUID) -> None:
-    invite = await session.scalar(select(Invite).where(Invite.token == token))
-    if invite is None:
-        raise InvalidInviteError
+    invite = await require_scalar(
+        session, select(Invite).filter_by(token=token), InvalidInviteError
+    )
     await require_owner(session, invite.shoot_id, owner_id, for_update=True)
     invite.is_revoked = True
     await publish_user_event(session, EventType.CREW_CHANGED, [owner_id], invite.shoot_id)

@@ -1,4 +1,3 @@
-import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -7,9 +6,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from crewlight.core.clock import get_current_time
 from crewlight.core.models import Base, CreationTime, PrimaryKey
+from crewlight.core.tokens import generate_random_token
 
 INVITE_LIFETIME = timedelta(days=14)
-TOKEN_BYTE_COUNT = 16
 
 
 class Invite(Base):
@@ -28,10 +27,7 @@ class Invite(Base):
 
     id: Mapped[PrimaryKey]
     shoot_id: Mapped[UUID] = mapped_column(ForeignKey("shoots.id", ondelete="CASCADE"))
-    # Hexadecimal, because messengers treat the "-" and "_" of base64url as punctuation or markup.
-    token: Mapped[str] = mapped_column(
-        unique=True, default=lambda: secrets.token_hex(TOKEN_BYTE_COUNT)
-    )
+    token: Mapped[str] = mapped_column(unique=True, default=generate_random_token)
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     # The only user whom a direct invite admits. None for the shoot's shareable link.
     invitee_id: Mapped[UUID | None] = mapped_column(

@@ -7,8 +7,8 @@ from sqlalchemy import ColumnElement, and_, exists
 from crewlight.core.clock import get_current_time
 from crewlight.crew.models import MemberRemoval
 from crewlight.invites.models import Invite
-from crewlight.moderation.predicates import has_no_block
-from crewlight.shoots.models import ACTIVE_STATUSES, Membership, Shoot
+from crewlight.moderation.predicates import has_no_block, is_suspended
+from crewlight.shoots.models import ACTIVE_STATUSES, Shoot
 
 
 def is_active_invite() -> ColumnElement[bool]:
@@ -16,11 +16,8 @@ def is_active_invite() -> ColumnElement[bool]:
         ~Invite.is_revoked,
         Invite.expires_at > get_current_time(),
         Shoot.status.in_(ACTIVE_STATUSES),
+        ~is_suspended(Invite.created_by),
     )
-
-
-def has_member(user_id: UUID) -> ColumnElement[bool]:
-    return exists().where(Membership.shoot_id == Shoot.id, Membership.user_id == user_id)
 
 
 def admits_user(user_id: UUID) -> ColumnElement[bool]:

@@ -1,10 +1,20 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, exists
+from sqlalchemy.orm import aliased
 
+from crewlight.auth.models import Account
 from crewlight.moderation.models import Block
 
 UserReference = UUID | SQLColumnExpression[UUID | None]
+
+
+# An alias keeps the subquery from correlating with an Account of the enclosing statement.
+_SuspendedAccount = aliased(Account)
+
+
+def is_suspended(user_id: UserReference) -> ColumnElement[bool]:
+    return exists().where(_SuspendedAccount.id == user_id, _SuspendedAccount.is_suspended)
 
 
 def has_no_block(first_user: UserReference, second_user: UserReference) -> ColumnElement[bool]:

@@ -77,10 +77,11 @@ async def notify_users(
         enqueue_message(session, PushBatch(notification_ids=batch))
 
 
-async def mail_users(
+async def notify_and_mail_users(
     session: AsyncSession, recipients: Recipients, content: NotificationContent
 ) -> None:
-    """Mail `content` to the recipients whom mail reaches, with a button that opens its target."""
+    """Notify `recipients`, and mail those whom mail reaches a button that opens the target."""
+    await notify_users(session, recipients, content)
     url = f"{get_settings().public_url}/open?{urlencode({'path': content.target_path})}"
     accounts = await session.scalars(
         select(Account).where(Account.id.in_(recipients), is_reachable_by_mail(content.type))

@@ -1,13 +1,19 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.errors import NotFoundError
 from crewlight.core.i18n import Language
 from crewlight.core.pagination import Page, PageParams, fetch_page
+from crewlight.core.queries import count_rows, require_scalar
 from crewlight.notifications.models import Notification, NotificationPrefs
 from crewlight.notifications.schemas import NotificationItem, NotificationPreferences, UnreadCount
+
+
+def _is_unread_by(user_id: UUID) -> ColumnElement[bool]:
+    return (Notification.user_id == user_id) & ~Notification.is_read
 
 
 def _build_item(notification: Notification, language: Language) -> NotificationItem:
@@ -39,24 +45,19 @@ async def list_notifications(
 async def get_notification(
     session: AsyncSession, notification_id: UUID, user_id: UUID, language: Language
 ) -> NotificationItem:
-    notification = await session.get(Notification, notification_id)
-    if notification is None or notification.user_id != user_id:
-        raise NotFoundError
-    return _build_item(notification, language)
+    statement = select(Notification).filter_by(id=notification_id, user_id=user_id)
+    return _build_item(await require_scalar(session, statement, NotFoundError), language)
 
 
-async def count_unread(session: AsyncSession, user_id: UUID) -> UnreadCount:
-    result = await session.execute(
-        select(func.count()).where(Notification.user_id == user_id, ~Notification.is_read)
-    )
-    return UnreadCount(unread_count=result.scalar_one())
+async def count_unread_notifications(session: AsyncSession, user_id: UUID) -> UnreadCount:
+    return UnreadCount(unread_count=await count_rows(session, _is_unread_by(user_id)))
 
 
-async def mark_read(
+async def mark_notifications_read(
     session: AsyncSession, user_id: UUID, notification_id: UUID | None = None
 ) -> None:
     """Mark one notification of `user_id` as read, or all of them if `notification_id` is None."""
-    statement = update(Notification).where(Notification.user_id == user_id, ~Notification.is_read)
+    statement = update(Notification).where(_is_unread_by(user_id))
     if notification_id:
         statement = statement.where(Notification.id == notification_id)
     await session.execute(statement.values(is_read=True))
@@ -72,5 +73,10 @@ async def get_notification_prefs(session: AsyncSession, user_id: UUID) -> Notifi
 async def save_notification_prefs(
     session: AsyncSession, user_id: UUID, prefs: NotificationPreferences
 ) -> NotificationPreferences:
-    await session.merge(NotificationPrefs(user_id=user_id, **prefs.model_dump(mode="json")))
+    values = prefs.model_dump(mode="json")
+    await session.execute(
+        insert(NotificationPrefs)
+        .values(user_id=user_id, **values)
+        .on_conflict_do_update(index_elements=[NotificationPrefs.user_id], set_=values)
+    )
     return prefs

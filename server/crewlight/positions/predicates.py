@@ -2,7 +2,7 @@ from sqlalchemy import ColumnElement, and_
 
 from crewlight.positions.models import Position, PositionStatus
 from crewlight.shoots.models import Shoot, ShootStatus
-from crewlight.shoots.permissions import has_public_page
+from crewlight.shoots.predicates import has_public_page
 
 
 def is_listed() -> ColumnElement[bool]:

@@ -1,11 +1,12 @@
 from datetime import date, datetime
 from decimal import Decimal
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import MISSING, Field
 
 from crewlight.catalog.schemas import CurrencyCode, TradeId
+from crewlight.core.idempotency import IdempotentCreate
 from crewlight.core.schemas import MULTILINE, SINGLE_LINE, CalendarDate, Schema
 from crewlight.positions.models import PositionKind, PositionStatus
 
@@ -23,8 +24,7 @@ DayRateInput = Annotated[
 ]
 
 
-class PositionCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class PositionCreate(IdempotentCreate):
     shoot_id: UUID
     trade: TradeId
     title: Title

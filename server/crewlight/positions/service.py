@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.catalog.service import REGIONS
 from crewlight.core.events import EventType, publish_shoot_event
 from crewlight.core.idempotency import is_retried_create
+from crewlight.core.queries import enforce_row_limit, require_scalar
 from crewlight.core.schemas import apply_changes
 from crewlight.positions.day_rates import parse_day_rate
 from crewlight.positions.errors import (
@@ -26,10 +27,8 @@ MAX_POSITIONS_PER_SHOOT = 200
 
 async def get_position_shoot_id(session: AsyncSession, position_id: UUID) -> UUID:
     """Return the shoot to lock, without loading a position that the lock's holder may change."""
-    shoot_id = await session.scalar(select(Position.shoot_id).where(Position.id == position_id))
-    if shoot_id is None:
-        raise PositionNotFoundError
-    return shoot_id
+    statement = select(Position.shoot_id).where(Position.id == position_id)
+    return await require_scalar(session, statement, PositionNotFoundError)
 
 
 async def _save_position(session: AsyncSession, position: Position) -> None:
@@ -49,9 +48,7 @@ async def create_position(session: AsyncSession, shoot: Shoot, values: PositionC
         # The user can edit the form between a lost response and the retry.
         position = await session.get_one(Position, values.id)
     else:
-        position_count = await session.execute(select(func.count()).where(is_on_shoot))
-        if position_count.scalar_one() >= MAX_POSITIONS_PER_SHOOT:
-            raise PositionLimitError(max_count=MAX_POSITIONS_PER_SHOOT)
+        await enforce_row_limit(session, is_on_shoot, MAX_POSITIONS_PER_SHOOT, PositionLimitError)
         position = Position(**values.model_dump(), filled_count=0)
     apply_changes(position, values)
     position.available_from = values.available_from or shoot.start_date

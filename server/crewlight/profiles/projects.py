@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.errors import NotFoundError
 from crewlight.core.idempotency import is_retried_create
+from crewlight.core.queries import enforce_row_limit, require_scalar
 from crewlight.core.schemas import apply_changes
 from crewlight.profiles.errors import ProjectLimitError
 from crewlight.profiles.models import ManualProject
@@ -32,12 +33,8 @@ async def list_projects(session: AsyncSession, user_id: UUID) -> list[ManualProj
 async def _lock_own_project(
     session: AsyncSession, project_id: UUID, user_id: UUID
 ) -> ManualProject:
-    project = await session.scalar(
-        select(ManualProject).filter_by(id=project_id, user_id=user_id).with_for_update()
-    )
-    if project is None:
-        raise NotFoundError
-    return project
+    statement = select(ManualProject).filter_by(id=project_id, user_id=user_id).with_for_update()
+    return await require_scalar(session, statement, NotFoundError)
 
 
 async def create_project(
@@ -48,8 +45,7 @@ async def create_project(
         # The user can correct the form between a lost response and the retry.
         return await update_project(session, values.id, user_id, values)
     await lock_user(session, user_id)
-    if await session.scalar(select(count_projects(user_id) >= MAX_PROJECTS_PER_USER)):
-        raise ProjectLimitError(max_count=MAX_PROJECTS_PER_USER)
+    await enforce_row_limit(session, ownership, MAX_PROJECTS_PER_USER, ProjectLimitError)
     project = ManualProject(user_id=user_id, **values.model_dump())
     session.add(project)
     return project

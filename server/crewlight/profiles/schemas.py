@@ -1,11 +1,12 @@
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import MISSING, Field
 
 from crewlight.catalog.schemas import Genre, RegionId, TradeId
 from crewlight.core.i18n import Language
+from crewlight.core.idempotency import IdempotentCreate
 from crewlight.core.pagination import PageParams
 from crewlight.core.schemas import BLANK_AS_NONE, MAX_YEAR, MIN_YEAR, SINGLE_LINE, Schema
 from crewlight.cv.schemas import CvEntryDetail
@@ -25,8 +26,7 @@ ProjectRole = Annotated[str, Field(min_length=1, max_length=60), SINGLE_LINE]
 ProjectYear = Annotated[int, Field(ge=MIN_YEAR, le=MAX_YEAR)]
 
 
-class GalleryPhotoCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class GalleryPhotoCreate(IdempotentCreate):
     file_id: UUID
     caption: Caption = None
 
@@ -44,8 +44,7 @@ class GalleryPhotoDetail(Schema):
     sort_index: int
 
 
-class ManualProjectCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class ManualProjectCreate(IdempotentCreate):
     title: ProjectTitle
     year: ProjectYear
     role: ProjectRole

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.clock import get_current_time
 from crewlight.core.concurrency import run_cpu_bound
+from crewlight.core.exports import ExportedFile
 from crewlight.core.i18n import Language, LocalizedText
 from crewlight.schedule.call_resolution import (
     ScheduledCall,
@@ -43,7 +44,7 @@ def _build_event(
     start = get_call_start(call, shoot.time_zone).astimezone(UTC)
     summary = EVENT_SUMMARY.format(shoot=shoot.title, time=format_time(call.call_time))
     return Event.new(
-        # A member has one call a day, so the UID survives a change of time, place or entry.
+        # A member has one call a day, so the UID is independent of time, location and entry.
         uid=uuid5(shoot.id, f"{user_id}/{call.date}"),
         # A calendar replaces an event only with one of a higher sequence.
         sequence=max(0, int((export_time - shoot.created_at).total_seconds())),
@@ -83,8 +84,9 @@ async def require_member_calls(
 
 async def export_calendar(
     session: AsyncSession, shoot_id: UUID, user_id: UUID, language: Language
-) -> bytes:
+) -> ExportedFile:
     shoot = await require_member(session, shoot_id, user_id)
     calls = await require_member_calls(session, shoot_id, user_id)
     call_dates = await list_call_dates(session, shoot_id)
-    return await run_cpu_bound(_render_calendar, shoot, user_id, calls, call_dates, language)
+    content = await run_cpu_bound(_render_calendar, shoot, user_id, calls, call_dates, language)
+    return ExportedFile("calls.ics", "text/calendar", content)

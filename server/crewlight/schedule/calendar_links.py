@@ -1,17 +1,16 @@
 """Short-lived calendar links. iOS imports a calendar from Safari, which has no access token."""
 
-from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewlight.auth.tokens import ALGORITHM, get_signing_key
-from crewlight.core.clock import get_current_time
+from crewlight.core.exports import ExportedFile
 from crewlight.core.i18n import Language
+from crewlight.core.schemas import Schema
 from crewlight.core.settings import get_settings
-from crewlight.schedule.calendar_export import require_member_calls
+from crewlight.core.tokens import sign_token, verify_token
+from crewlight.schedule.calendar_export import export_calendar, require_member_calls
 from crewlight.schedule.errors import CalendarLinkExpiredError
 from crewlight.schedule.schemas import CalendarLink
 from crewlight.shoots.permissions import require_member
@@ -20,8 +19,7 @@ TOKEN_AUDIENCE = "calendar"
 LINK_LIFETIME = timedelta(minutes=5)
 
 
-@dataclass(frozen=True)
-class CalendarClaims:
+class CalendarClaims(Schema):
     shoot_id: UUID
     user_id: UUID
     language: Language
@@ -32,26 +30,13 @@ async def create_calendar_link(
 ) -> CalendarLink:
     await require_member(session, shoot_id, user_id)
     await require_member_calls(session, shoot_id, user_id)
-    payload = {
-        "aud": TOKEN_AUDIENCE,
-        "sub": str(user_id),
-        "shoot_id": str(shoot_id),
-        "language": language,
-        "exp": get_current_time() + LINK_LIFETIME,
-    }
-    token = jwt.encode(payload, get_signing_key(), ALGORITHM)
+    claims = CalendarClaims(shoot_id=shoot_id, user_id=user_id, language=language)
+    token = sign_token(TOKEN_AUDIENCE, LINK_LIFETIME, **claims.model_dump(mode="json"))
     return CalendarLink(url=f"{get_settings().public_url}/calendars/{token}")
 
 
-def decode_calendar_token(token: str) -> CalendarClaims:
-    try:
-        payload = jwt.decode(
-            token, get_signing_key(), algorithms=[ALGORITHM], audience=TOKEN_AUDIENCE
-        )
-    except jwt.InvalidTokenError as error:
-        raise CalendarLinkExpiredError from error
-    return CalendarClaims(
-        shoot_id=UUID(payload["shoot_id"]),
-        user_id=UUID(payload["sub"]),
-        language=Language(payload["language"]),
-    )
+async def export_linked_calendar(session: AsyncSession, token: str) -> ExportedFile:
+    claims = verify_token(token, TOKEN_AUDIENCE, CalendarClaims)
+    if claims is None:
+        raise CalendarLinkExpiredError
+    return await export_calendar(session, claims.shoot_id, claims.user_id, claims.language)

@@ -59,14 +59,18 @@ def find_general_call(day_entries: Collection[ScheduleEntryDetail]) -> Scheduled
     return _find_earliest_call(entry for entry in day_entries if entry.member_ids is None)
 
 
+def resolve_call(
+    day_entries: Collection[ScheduleEntryDetail], named_entries: Iterable[ScheduleEntryDetail]
+) -> ScheduledCall | None:
+    """Return the earliest call among the entries that name a member, or else the general call."""
+    return _find_earliest_call(named_entries) or find_general_call(day_entries)
+
+
 def find_member_call(
     day_entries: Collection[ScheduleEntryDetail], user_id: UUID
 ) -> ScheduledCall | None:
-    """Return the day's earliest call that names `user_id`, or else the general call."""
-    named_call = _find_earliest_call(
-        entry for entry in day_entries if user_id in (entry.member_ids or ())
-    )
-    return named_call or find_general_call(day_entries)
+    named_entries = (entry for entry in day_entries if user_id in (entry.member_ids or ()))
+    return resolve_call(day_entries, named_entries)
 
 
 def find_shoot_day(

@@ -6,7 +6,7 @@ class EntryNotFoundError(ApiError):
     status_code = 404
     code = "schedule_entry_not_found"
     message = LocalizedText(
-        en="This entry is no longer on the schedule.", fr="Cette étape n’est plus au planning."
+        en="This entry is no longer on the schedule.", fr="Ce créneau n’est plus au planning."
     )
 
 
@@ -15,7 +15,7 @@ class EntryConflictError(ApiError):
     code = "schedule_entry_conflict"
     message = LocalizedText(
         en="Someone else changed this entry while you were editing it.",
-        fr="Quelqu’un a modifié cette étape pendant votre saisie.",
+        fr="Quelqu’un a modifié ce créneau pendant votre saisie.",
     )
 
 
@@ -24,7 +24,7 @@ class EntryLimitError(ApiError):
     code = "schedule_entry_limit_reached"
     message = LocalizedText(
         en="A shoot can have at most {max_count} schedule entries.",
-        fr="Un tournage compte au plus {max_count} étapes au planning.",
+        fr="Un tournage compte au plus {max_count} créneaux au planning.",
     )
 
 

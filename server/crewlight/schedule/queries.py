@@ -22,11 +22,13 @@ SORT_COLUMNS: list[SQLColumnExpression[object]] = [
 ]
 
 
-def _select_entries() -> Select[ScheduleEntry, Sequence[UUID]]:
+def _select_entries(
+    *member_conditions: ColumnElement[bool],
+) -> Select[ScheduleEntry, Sequence[UUID]]:
     member_ids = (
         select(func.array_agg(Membership.user_id))
         .join_from(ScheduleEntryMember, Membership)
-        .where(ScheduleEntryMember.entry_id == ScheduleEntry.id)
+        .where(ScheduleEntryMember.entry_id == ScheduleEntry.id, *member_conditions)
     )
     return select(ScheduleEntry, member_ids.scalar_subquery())
 
@@ -49,11 +51,16 @@ def _build_entry_detail(
 
 
 async def fetch_entries(
-    session: AsyncSession, *conditions: ColumnElement[bool]
+    session: AsyncSession,
+    *conditions: ColumnElement[bool],
+    member_conditions: Sequence[ColumnElement[bool]] = (),
 ) -> list[ScheduleEntryDetail]:
-    """Return the entries that satisfy `conditions`, in schedule order, with no access check."""
-    result = await session.execute(_select_entries().where(*conditions).order_by(*SORT_COLUMNS))
-    return [_build_entry_detail(entry, member_ids) for entry, member_ids in result]
+    """Return the entries that satisfy `conditions`, in schedule order, with no access check.
+
+    Each entry's `member_ids` holds only the members who satisfy `member_conditions`.
+    """
+    statement = _select_entries(*member_conditions).where(*conditions).order_by(*SORT_COLUMNS)
+    return [_build_entry_detail(*row) for row in await session.execute(statement)]
 
 
 async def list_entries(

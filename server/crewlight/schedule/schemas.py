@@ -1,10 +1,11 @@
 import datetime
 import re
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import MISSING, BeforeValidator, Field, PlainSerializer, WithJsonSchema
 
+from crewlight.core.idempotency import IdempotentCreate
 from crewlight.core.schemas import BLANK_AS_NONE, MULTILINE, SINGLE_LINE, CalendarDate, Schema
 from crewlight.schedule.errors import InvalidTimeError
 from crewlight.shoots.memberships import MAX_MEMBERS_PER_SHOOT
@@ -42,8 +43,7 @@ MemberIds = Annotated[
 ]
 
 
-class ScheduleEntryCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class ScheduleEntryCreate(IdempotentCreate):
     shoot_id: UUID
     date: CalendarDate
     call_time: WallClockTime | None = None
@@ -67,8 +67,7 @@ class ScheduleEntryUpdate(Schema):
     member_ids: MemberIds = None
 
 
-class ScheduleDayCopy(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class ScheduleDayCopy(IdempotentCreate):
     source_date: CalendarDate
     target_date: CalendarDate
 

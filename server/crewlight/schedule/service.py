@@ -1,11 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid5
 
-from sqlalchemy import delete, exists, func, insert, select, update
+from sqlalchemy import delete, exists, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.events import EventType, publish_shoot_event
 from crewlight.core.idempotency import is_retried_create
+from crewlight.core.queries import enforce_row_limit, require_scalar
 from crewlight.core.schemas import apply_changes
 from crewlight.schedule.errors import (
     CallTimeRequiredError,
@@ -67,9 +68,10 @@ async def _insert_entry_members(
 async def _insert_entries(
     session: AsyncSession, shoot_id: UUID, entries: Sequence[ScheduleEntryDetail]
 ) -> None:
-    result = await session.execute(select(func.count()).where(ScheduleEntry.shoot_id == shoot_id))
-    if result.scalar_one() + len(entries) > MAX_ENTRIES_PER_SHOOT:
-        raise EntryLimitError(max_count=MAX_ENTRIES_PER_SHOOT)
+    is_on_shoot = ScheduleEntry.shoot_id == shoot_id
+    await enforce_row_limit(
+        session, is_on_shoot, MAX_ENTRIES_PER_SHOOT, EntryLimitError, added_count=len(entries)
+    )
     session.add_all(ScheduleEntry(**_build_column_values(entry)) for entry in entries)
     await session.flush()
     await _insert_entry_members(session, shoot_id, entries)
@@ -94,9 +96,8 @@ async def _replace_entry(
 
 async def _require_entry_editor(session: AsyncSession, entry_id: UUID, user_id: UUID) -> UUID:
     """Lock the shoot of `entry_id` for an editor's write, and return the shoot's id."""
-    shoot_id = await session.scalar(select(ScheduleEntry.shoot_id).filter_by(id=entry_id))
-    if shoot_id is None:
-        raise EntryNotFoundError
+    statement = select(ScheduleEntry.shoot_id).filter_by(id=entry_id)
+    shoot_id = await require_scalar(session, statement, EntryNotFoundError)
     await require_editor(session, shoot_id, user_id, for_update=True)
     return shoot_id
 
@@ -121,8 +122,8 @@ async def create_entry(session: AsyncSession, user_id: UUID, values: ScheduleEnt
         version=INITIAL_VERSION,
     )
     _normalize_entry(entry)
-    is_same_shoot = ScheduleEntry.shoot_id == entry.shoot_id
-    if await is_retried_create(session, ScheduleEntry.id, entry.id, ownership=is_same_shoot):
+    is_on_shoot = ScheduleEntry.shoot_id == entry.shoot_id
+    if await is_retried_create(session, ScheduleEntry.id, entry.id, ownership=is_on_shoot):
         # The user can edit the form between a lost response and the retry.
         await _replace_entry(session, await get_entry(session, entry.id), entry)
     else:

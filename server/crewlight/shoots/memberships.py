@@ -1,13 +1,14 @@
-"""Membership writes. The caller holds the shoot's lock."""
+"""Membership reads and writes. The caller of a write holds the shoot's lock."""
 
 from uuid import UUID
 
-from sqlalchemy import Select, delete, func, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.events import EventType, publish_shoot_event, publish_user_event
+from crewlight.core.queries import count_rows, enforce_row_limit
 from crewlight.shoots.errors import MemberLimitError
-from crewlight.shoots.models import Membership
+from crewlight.shoots.models import Membership, Shoot
 
 MAX_MEMBERS_PER_SHOOT = 500
 
@@ -18,9 +19,13 @@ def select_member_ids(shoot_id: UUID, excluded_user_id: UUID | None = None) -> S
     )
 
 
+def list_owner_ids(shoot: Shoot) -> list[UUID]:
+    """Return the owner as a recipient list, which is empty once their account is deleted."""
+    return [shoot.owner_id] if shoot.owner_id else []
+
+
 async def count_members(session: AsyncSession, shoot_id: UUID) -> int:
-    result = await session.execute(select(func.count()).where(Membership.shoot_id == shoot_id))
-    return result.scalar_one()
+    return await count_rows(session, Membership.shoot_id == shoot_id)
 
 
 async def find_membership(
@@ -31,8 +36,9 @@ async def find_membership(
 
 
 async def add_membership(session: AsyncSession, shoot_id: UUID, user_id: UUID, role: str) -> None:
-    if await count_members(session, shoot_id) >= MAX_MEMBERS_PER_SHOOT:
-        raise MemberLimitError(max_count=MAX_MEMBERS_PER_SHOOT)
+    await enforce_row_limit(
+        session, Membership.shoot_id == shoot_id, MAX_MEMBERS_PER_SHOOT, MemberLimitError
+    )
     session.add(Membership(shoot_id=shoot_id, user_id=user_id, role=role))
     await publish_user_event(session, EventType.MEMBERSHIP_STARTED, [user_id], shoot_id)
     await publish_shoot_event(session, EventType.CREW_CHANGED, shoot_id)

@@ -7,10 +7,11 @@ writes of one shoot, and refuses an archived shoot.
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.errors import ApiError
+from crewlight.core.queries import require_scalar
 from crewlight.moderation.predicates import has_no_block
 from crewlight.shoots.errors import (
     EditorRequiredError,
@@ -19,7 +20,8 @@ from crewlight.shoots.errors import (
     ShootArchivedError,
     ShootNotFoundError,
 )
-from crewlight.shoots.models import Membership, Shoot, ShootStatus, Visibility
+from crewlight.shoots.models import Membership, Shoot, ShootStatus
+from crewlight.shoots.predicates import has_public_page
 from crewlight.shoots.schemas import ViewerRole
 
 EDITOR_ROLES = {ViewerRole.OWNER, ViewerRole.EDITOR}
@@ -32,14 +34,6 @@ class ShootAccess:
     viewer_role: ViewerRole
 
 
-def has_public_page() -> ColumnElement[bool]:
-    return and_(
-        Shoot.visibility == Visibility.PUBLIC,
-        Shoot.status.in_([ShootStatus.PUBLISHED, ShootStatus.WRAPPED]),
-        ~Shoot.is_hidden,
-    )
-
-
 def get_viewer_role(shoot: Shoot, membership: Membership | None) -> ViewerRole:
     if membership is None:
         return ViewerRole.VISITOR
@@ -50,15 +44,13 @@ def get_viewer_role(shoot: Shoot, membership: Membership | None) -> ViewerRole:
 
 async def lock_shoot(session: AsyncSession, shoot_id: UUID) -> Shoot:
     """Lock a shoot without an access check. Lock order: shoot, position, application."""
-    shoot = await session.scalar(
+    statement = (
         select(Shoot)
         .where(Shoot.id == shoot_id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    if shoot is None:
-        raise ShootNotFoundError
-    return shoot
+    return await require_scalar(session, statement, ShootNotFoundError)
 
 
 async def require_viewer(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> ShootAccess:

@@ -1,12 +1,13 @@
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 from zoneinfo import available_timezones
 
 from pydantic import MISSING, Field
 
 from crewlight.catalog.schemas import Genre, RegionId, require_option
+from crewlight.core.idempotency import IdempotentCreate
 from crewlight.core.pagination import PageParams
 from crewlight.core.schemas import BLANK_AS_NONE, MULTILINE, SINGLE_LINE, CalendarDate, Schema
 from crewlight.files.schemas import build_image_url, build_thumbnail_url
@@ -28,8 +29,7 @@ class ViewerRole(StrEnum):
     VISITOR = "visitor"
 
 
-class ShootCreate(Schema):
-    id: UUID = Field(default_factory=uuid4, description="Set it to make a retry idempotent.")
+class ShootCreate(IdempotentCreate):
     title: Title
     genre: Genre
     description: Description = ""

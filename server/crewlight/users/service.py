@@ -27,8 +27,12 @@ def _apply_profile(user: User, changes: ProfileSetup | ProfileUpdate) -> None:
     user.sort_name = normalize_search_text(user.display_name)
 
 
+async def _find_and_lock_user(session: AsyncSession, user_id: UUID) -> User | None:
+    return await session.get(User, user_id, with_for_update={"key_share": True})
+
+
 async def save_user(session: AsyncSession, account_id: UUID, setup: ProfileSetup) -> User:
-    user = await session.get(User, account_id) or User(id=account_id)
+    user = await _find_and_lock_user(session, account_id) or User(id=account_id)
     _apply_profile(user, setup)
     session.add(user)
     await session.flush()
@@ -37,7 +41,7 @@ async def save_user(session: AsyncSession, account_id: UUID, setup: ProfileSetup
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Lock the user's row until commit, which serializes the writes to one profile."""
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    user = await _find_and_lock_user(session, user_id)
     if user is None:
         raise UserNotFoundError
     return user

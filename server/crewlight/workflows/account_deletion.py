@@ -9,17 +9,12 @@ from crewlight.applications.models import Application, ApplicationStatus
 from crewlight.auth.credentials import confirm_password
 from crewlight.auth.models import Account, AuthSession
 from crewlight.auth.sessions import end_auth_sessions
-from crewlight.catalog.roles import get_role_label
 from crewlight.core.errors import ConflictError
 from crewlight.core.events import EventType, publish_shoot_event
-from crewlight.core.i18n import LocalizedText
-from crewlight.core.links import build_shoot_path
-from crewlight.crew.notifications import OWNER_BODY
+from crewlight.crew.notifications import ACCOUNT_DELETED_TITLE, notify_owner
 from crewlight.files.models import StoredFile
 from crewlight.files.references import is_unreferenced
 from crewlight.files.service import delete_files
-from crewlight.notifications.delivery import NotificationContent, notify_users
-from crewlight.notifications.models import NotificationType
 from crewlight.positions.models import Position
 from crewlight.shoots.memberships import find_membership
 from crewlight.shoots.models import ACTIVE_STATUSES, Membership, Shoot, ShootStatus
@@ -27,11 +22,6 @@ from crewlight.shoots.permissions import lock_shoot
 from crewlight.users.models import User
 from crewlight.workflows.archiving import archive_shoot
 from crewlight.workflows.member_removal import end_membership
-
-# It names the role, because the member's name must not outlive their account.
-DEPARTURE_TITLE = LocalizedText(
-    en="A crew member deleted their account", fr="Un membre de l’équipe a supprimé son compte"
-)
 
 
 async def _find_affected_shoot_ids(session: AsyncSession, user_id: UUID) -> set[UUID]:
@@ -56,17 +46,6 @@ async def _lock_shoots_and_user(session: AsyncSession, user_id: UUID) -> list[Sh
     return shoots
 
 
-async def _notify_departure(session: AsyncSession, shoot: Shoot, role: str) -> None:
-    content = NotificationContent(
-        type=NotificationType.SHOOT,
-        title=DEPARTURE_TITLE,
-        body=OWNER_BODY.format(role=get_role_label(role), shoot=shoot.title),
-        target_id=shoot.id,
-        target_path=build_shoot_path(shoot.id, "crew"),
-    )
-    await notify_users(session, [shoot.owner_id] if shoot.owner_id else [], content)
-
-
 async def _detach_from_shoot(session: AsyncSession, shoot: Shoot, user_id: UUID) -> None:
     if shoot.owner_id == user_id and shoot.status is not ShootStatus.ARCHIVED:
         await archive_shoot(session, shoot.id, user_id)
@@ -75,7 +54,7 @@ async def _detach_from_shoot(session: AsyncSession, shoot: Shoot, user_id: UUID)
         await publish_shoot_event(session, EventType.APPLICATIONS_CHANGED, shoot.id)
         return
     if shoot.status in ACTIVE_STATUSES:
-        await _notify_departure(session, shoot, membership.role)
+        await notify_owner(session, shoot, membership.role, ACCOUNT_DELETED_TITLE)
     await end_membership(session, shoot, user_id, ApplicationStatus.WITHDRAWN)
 
 

@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import Uuid, delete, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.locking import lock_account
 from crewlight.auth.models import Account, AuthSession
 from crewlight.auth.sessions import end_auth_sessions
+from crewlight.moderation import predicates
 from crewlight.moderation.models import ShootTakedown
 from crewlight.shoots.models import Shoot
 from crewlight.shoots.permissions import lock_shoot
@@ -16,7 +17,7 @@ from crewlight.workflows.listing_sync import sync_listings
 
 async def _update_hidden_flag(session: AsyncSession, shoot: Shoot) -> None:
     has_takedown = exists().where(ShootTakedown.shoot_id == shoot.id)
-    is_owner_suspended = exists().where(Account.id == shoot.owner_id, Account.is_suspended)
+    is_owner_suspended = predicates.is_suspended(literal(shoot.owner_id, Uuid))
     shoot.is_hidden = bool(await session.scalar(select(has_takedown | is_owner_suspended)))
     await sync_listings(session, shoot)
 

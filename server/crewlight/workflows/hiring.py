@@ -1,4 +1,4 @@
-"""Changes to positions. Each one can change Listings and end pending applicants' wait."""
+"""Changes to positions. Each one can change Listings and notify pending applicants."""
 
 from uuid import UUID
 

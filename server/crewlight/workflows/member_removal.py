@@ -6,7 +6,7 @@ from crewlight.applications.models import ApplicationStatus
 from crewlight.applications.service import release_positions
 from crewlight.crew.errors import OwnerMembershipError
 from crewlight.crew.notifications import LEFT_TITLE, REMOVED_TITLE, notify_member, notify_owner
-from crewlight.crew.service import get_membership, record_removal
+from crewlight.crew.service import record_removal, require_membership
 from crewlight.shoots.memberships import delete_membership
 from crewlight.shoots.models import Shoot
 from crewlight.shoots.permissions import require_member, require_owner
@@ -28,9 +28,9 @@ async def leave_shoot(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> N
     shoot = await require_member(session, shoot_id, user_id, for_update=True)
     if user_id == shoot.owner_id:
         raise OwnerMembershipError
-    membership = await get_membership(session, shoot_id, user_id)
+    membership = await require_membership(session, shoot_id, user_id)
     user = await session.get_one(User, user_id)
-    await notify_owner(session, shoot, user, membership.role, LEFT_TITLE)
+    await notify_owner(session, shoot, membership.role, LEFT_TITLE, user)
     await end_membership(session, shoot, user_id, ApplicationStatus.WITHDRAWN)
 
 
@@ -39,7 +39,7 @@ async def remove_member(
 ) -> None:
     """Remove `member_id`, who is not `owner_id`, and bar them from the existing invites."""
     shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
-    membership = await get_membership(session, shoot_id, member_id)
+    membership = await require_membership(session, shoot_id, member_id)
     await notify_member(session, shoot, membership, REMOVED_TITLE)
     await record_removal(session, shoot_id, member_id)
     await end_membership(session, shoot, member_id, ApplicationStatus.REJECTED)

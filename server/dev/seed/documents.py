@@ -4,7 +4,7 @@ from fpdf import FPDF
 
 from dev.api_client import ApiClient
 from dev.seed.context import SeedContext, SeededShoot, format_relative_date
-from dev.seed.pictures import render_picture
+from dev.seed.images import render_image
 
 # Shoot, uploader and day offset. A repeated day replaces the earlier call sheet.
 CALL_SHEETS = [
@@ -13,7 +13,7 @@ CALL_SHEETS = [
     ("last_keeper", "tom", 1),
     ("harbour_lights", "maelle", 2),
 ]
-# Shoot, uploader, name and picture index.
+# Shoot, uploader, name and image index.
 PHOTOS = [
     ("last_keeper", "tom", "Lamp room pre-light.jpg", 18),
     ("last_keeper", "tom", "Brest from the harbour.jpg", 20),
@@ -57,9 +57,9 @@ async def _upload_document(
     uploader: ApiClient, shoot: SeededShoot, name: str, category: str, content: bytes
 ) -> None:
     response = await uploader.post("/files", files={"file": content}, data={"purpose": "document"})
-    file_id = response.raise_for_status().json()["id"]
+    file_id = response.json()["id"]
     body = {"shoot_id": shoot.id, "file_id": file_id, "name": name, "category": category}
-    (await uploader.post("/documents", json=body)).raise_for_status()
+    await uploader.post("/documents", json=body)
 
 
 async def seed_documents(context: SeedContext) -> None:
@@ -68,10 +68,10 @@ async def seed_documents(context: SeedContext) -> None:
         schedule = await _render_shooting_schedule(shoot)
         await _upload_document(shoot.owner, shoot, "Harbour permit.pdf", "pdf", permit)
         await _upload_document(shoot.owner, shoot, "Shooting schedule v4.pdf", "schedule", schedule)
-    for shoot_key, user_key, name, picture_index in PHOTOS:
+    for shoot_key, user_key, name, image_index in PHOTOS:
         uploader, shoot = context.users[user_key], context.shoots[shoot_key]
-        await _upload_document(uploader, shoot, name, "photo", render_picture(picture_index))
+        await _upload_document(uploader, shoot, name, "photo", render_image(image_index))
     for shoot_key, user_key, day_offset in CALL_SHEETS:
         path = f"/shoots/{context.shoots[shoot_key].id}/call-sheets"
         body = {"date": format_relative_date(day_offset)}
-        (await context.users[user_key].post(path, json=body)).raise_for_status()
+        await context.users[user_key].post(path, json=body)

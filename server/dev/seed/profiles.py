@@ -1,5 +1,5 @@
 from dev.seed.context import SeedContext, read_rows
-from dev.seed.pictures import render_picture
+from dev.seed.images import render_image
 
 # The Blender Foundation's open films stand in for reels.
 REEL_URLS = {
@@ -12,8 +12,8 @@ REEL_URLS = {
 
 async def _seed_galleries(context: SeedContext) -> None:
     for row in read_rows("gallery.csv"):
-        user, picture = context.users[row["user"]], render_picture(int(row["picture_index"]))
-        upload = await user.post("/files", files={"file": picture}, data={"purpose": "image"})
+        user, image = context.users[row["user"]], render_image(int(row["image_index"]))
+        upload = await user.post("/files", files={"file": image}, data={"purpose": "image"})
         await user.post("/users/me/photos", json={"file_id": upload.json()["id"], **row})
 
 

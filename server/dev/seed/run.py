@@ -5,7 +5,6 @@ from sqlalchemy import delete, select
 from crewlight.api.app import create_app
 from crewlight.auth.models import Account
 from crewlight.core.outbox import OutboxMessage
-from dev.seed.accounts import seed_accounts
 from dev.seed.calls import seed_calls
 from dev.seed.context import SeedContext
 from dev.seed.crew import seed_crew
@@ -19,7 +18,6 @@ from dev.seed.users import seed_users
 
 SEED_STEPS = [
     seed_users,
-    seed_accounts,
     seed_profiles,
     seed_shoots,
     seed_hiring,

@@ -19,4 +19,4 @@ async def seed_schedule(context: SeedContext) -> None:
             "date": format_relative_date(int(row["day_offset"])),
             "member_ids": member_ids,
         }
-        (await shoot.owner.post("/schedule-entries", json=body)).raise_for_status()
+        await shoot.owner.post("/schedule-entries", json=body)

@@ -4,7 +4,7 @@ import pytest
 
 from crewlight.shoots.permissions import lock_shoot
 from tests.support.accounts import post_deletion
-from tests.support.database import wait_until_blocked
+from tests.support.database import start_blocked_request, wait_until_blocked
 from tests.support.positions import create_application, create_position, hire_user, list_positions
 from tests.support.shoots import add_member, create_shoot
 
@@ -40,8 +40,7 @@ async def test_deletion_conflicts_with_shoot_joined_while_it_waits(app, owner, m
 
     async with app.state.session_factory.begin() as session:
         await lock_shoot(session, shoot["id"])
-        deletion = asyncio.create_task(post_deletion(member))
-        await wait_until_blocked(app, [deletion])
+        deletion = await start_blocked_request(app, post_deletion(member))
         await hire_user(owner, member, position)
 
     assert (await deletion).status_code == 409

@@ -76,3 +76,11 @@ async def test_position_of_private_shoot_is_not_found(owner, user):
     position = await create_position(owner, await create_shoot(owner, visibility="private"))
 
     assert (await post_application(user, position)).status_code == 404
+
+
+async def test_retry_after_decision_changes_nothing(owner, user, position, application):
+    await owner.post(f"/applications/{application['id']}/reject")
+
+    retried = await create_application(user, position, id=application["id"], message="Own kit.")
+
+    assert retried == application | {"status": "rejected"}

@@ -2,12 +2,14 @@ from uuid import uuid4
 
 import pytest
 
+from crewlight.shoots.memberships import MAX_MEMBERS_PER_SHOOT
 from tests.support.positions import (
     create_position,
     hire_user,
     list_my_applications,
     list_positions,
 )
+from tests.support.shoots import insert_members
 from tests.support.users import create_user
 
 
@@ -49,8 +51,8 @@ async def test_accept_fails_when_position_is_closed(owner, position, application
     assert response.json()["code"] == "position_not_open"
 
 
-async def test_accept_at_member_limit_changes_nothing(owner, shoot, application, monkeypatch):
-    monkeypatch.setattr("crewlight.shoots.memberships.MAX_MEMBERS_PER_SHOOT", 1)
+async def test_accept_at_member_limit_changes_nothing(app, owner, shoot, application):
+    await insert_members(app, shoot, MAX_MEMBERS_PER_SHOOT - 1)
 
     response = await owner.post(f"/applications/{application['id']}/accept")
 

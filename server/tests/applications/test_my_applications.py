@@ -1,6 +1,5 @@
 import pytest
 
-from dev.seed.context import format_relative_date
 from tests.support.positions import (
     create_application,
     create_position,
@@ -41,18 +40,18 @@ async def test_pending_count_excludes_answered_and_closed(owner, user, shoot, ap
 
 
 @pytest.mark.parametrize(
-    ("start_offset", "end_offset", "expected_title"),
-    [(20, 29, None), (20, 30, "Low Tide"), (40, 50, "Low Tide"), (41, 50, None)],
+    ("start_date", "end_date", "expected_title"),
+    [
+        ("2090-03-01", "2090-03-07", None),
+        ("2090-03-01", "2090-03-08", "Low Tide"),
+        ("2090-03-17", "2090-03-20", "Low Tide"),
+        ("2090-03-18", "2090-03-20", None),
+    ],
 )
 async def test_overlap_names_own_shoot_that_shares_a_day(
-    user, application, start_offset, end_offset, expected_title
+    user, application, start_date, end_date, expected_title
 ):
-    await create_shoot(
-        user,
-        title="Low Tide",
-        start_date=format_relative_date(start_offset),
-        end_date=format_relative_date(end_offset),
-    )
+    await create_shoot(user, title="Low Tide", start_date=start_date, end_date=end_date)
 
     [item] = await list_my_applications(user)
 
@@ -76,7 +75,7 @@ async def test_overlap_ignores_shoot_of_the_application(owner, user, position):
     assert item["overlapping_shoot_title"] is None
 
 
-async def test_shoot_made_private_stays_visible_to_waiting_applicant(
+async def test_shoot_made_private_stays_visible_to_pending_applicant(
     owner, user, shoot, application
 ):
     await owner.patch(f"/shoots/{shoot['id']}", json={"visibility": "private"})

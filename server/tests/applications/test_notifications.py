@@ -4,6 +4,11 @@ from tests.support.notifications import list_notifications
 from tests.support.positions import create_application, create_position, hire_user
 from tests.support.realtime import open_socket, receive_until
 
+DECISION_TITLES = {
+    "accept": "You're on the crew of The Last Keeper",
+    "reject": "Not selected for The Last Keeper",
+}
+
 
 async def list_titles(user):
     return [item["title"] for item in await list_notifications(user, "application")]
@@ -31,19 +36,19 @@ async def test_withdrawal_notifies_owner(owner, user, application):
     assert (await list_titles(owner))[0] == "Maëlle Guérin withdrew their application"
 
 
-@pytest.mark.parametrize(
-    ("action", "expected_title"),
-    [
-        ("accept", "You're on the crew of The Last Keeper"),
-        ("reject", "Not selected for The Last Keeper"),
-    ],
-)
-async def test_decision_reaches_applicant_in_app_and_by_mail(
+@pytest.mark.parametrize(("action", "expected_title"), DECISION_TITLES.items())
+async def test_decision_notifies_applicant(owner, user, application, action, expected_title):
+    await owner.post(f"/applications/{application['id']}/{action}")
+
+    assert await list_titles(user) == [expected_title]
+
+
+@pytest.mark.parametrize(("action", "expected_title"), DECISION_TITLES.items())
+async def test_decision_is_mailed_to_applicant(
     owner, user, application, read_mails, action, expected_title
 ):
     await owner.post(f"/applications/{application['id']}/{action}")
 
-    assert await list_titles(user) == [expected_title]
     assert expected_title in [mail.subject for mail in await read_mails(user.email)]
 
 

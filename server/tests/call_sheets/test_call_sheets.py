@@ -4,7 +4,11 @@ from uuid import uuid4
 
 import pytest
 from pypdf import PdfReader
+from sqlalchemy import update
 
+from crewlight.schedule.models import ScheduleEntry
+from crewlight.shoots.permissions import lock_shoot
+from tests.support.database import start_blocked_request
 from tests.support.schedule import create_entry
 from tests.support.shoots import add_member, create_draft
 
@@ -105,10 +109,10 @@ async def test_name_stays_legible(app, owner, shoot, display_name, expected_text
 
 
 @pytest.mark.parametrize(
-    "filler", ["a\n" * 245, "W" * 490, "明" * 490], ids=["lines", "word", "han"]
+    "prefix", ["a\n" * 245, "W" * 490, "明" * 490], ids=["lines", "word", "han"]
 )
-async def test_longest_note_is_rendered_to_its_end(owner, shoot, filler):
-    await create_entry(owner, shoot, date=DATE, note=f"{filler} Finish")
+async def test_longest_note_is_rendered_to_its_end(owner, shoot, prefix):
+    await create_entry(owner, shoot, date=DATE, note=f"{prefix} Finish")
 
     assert "Finish" in await read_call_sheet(owner, shoot)
 
@@ -156,3 +160,14 @@ async def test_retried_save_makes_one_document(editor, shoot):
     await save_call_sheet(editor, shoot, id=document_id)
 
     assert len((await editor.get(f"/shoots/{shoot['id']}/documents")).json()["items"]) == 1
+
+
+async def test_save_fails_when_schedule_changes_during_rendering(app, editor, shoot):
+    request = editor.post(f"/shoots/{shoot['id']}/call-sheets", json={"date": DATE})
+
+    async with app.state.session_factory.begin() as session:
+        await lock_shoot(session, shoot["id"])
+        await session.execute(update(ScheduleEntry).values(location="Le Conquet"))
+        task = await start_blocked_request(app, request)
+
+    assert (await task).json()["code"] == "conflict"

@@ -1,13 +1,6 @@
 import pytest
 
 from tests.support.schedule import create_entry
-from tests.support.shoots import create_shoot
-
-
-@pytest.fixture
-async def shoot(owner):
-    """Fixed dates, so that tests can assert wording. The first day is a Wednesday."""
-    return await create_shoot(owner, start_date="2090-03-08", end_date="2090-03-17")
 
 
 @pytest.fixture

@@ -2,7 +2,6 @@ from datetime import datetime
 
 import pytest
 
-from dev.seed.context import format_relative_date
 from tests.support.calls import get_call_day, get_own_call, list_call_days, send_call
 from tests.support.schedule import create_entry, update_entry
 from tests.support.shoots import add_member, create_shoot
@@ -14,7 +13,7 @@ async def list_upcoming_calls(user):
 
 
 async def test_upcoming_calls_span_shoots_in_date_order(owner, general_call):
-    other_shoot = await create_shoot(owner, title="Neon Hours")
+    other_shoot = await create_shoot(owner, title="Neon Hours", start_date="2090-03-01")
     await create_entry(owner, other_shoot)
 
     calls = await list_upcoming_calls(owner)
@@ -101,7 +100,7 @@ async def test_progress_is_for_editors_only(shoot, member, editor, general_call)
 
 
 async def test_past_day_has_the_own_call_but_no_progress(owner, shoot):
-    await create_entry(owner, shoot, date=format_relative_date(-5))
+    await create_entry(owner, shoot, date="2020-01-01")
 
     [day] = await list_call_days(owner, shoot)
 

@@ -38,7 +38,7 @@ async def test_confirmation_belongs_to_time_and_location(
     assert (await get_own_call(member, shoot))["is_confirmed"] is is_confirmed
 
 
-async def test_confirmation_survives_a_change_to_another_call(
+async def test_confirmation_persists_after_a_change_to_another_call(
     owner, shoot, member, general_call, member_call
 ):
     await send_call(owner, shoot)
@@ -50,7 +50,7 @@ async def test_confirmation_survives_a_change_to_another_call(
     assert (await get_own_call(member, shoot))["is_confirmed"]
 
 
-async def test_confirmation_before_the_send_survives_it(owner, shoot, member, member_call):
+async def test_confirmation_persists_after_the_first_send(owner, shoot, member, member_call):
     await confirm_call(member, shoot)
 
     await send_call(owner, shoot)

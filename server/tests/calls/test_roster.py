@@ -29,7 +29,7 @@ async def test_roster_keeps_member_whose_call_was_cancelled(owner, shoot, member
     assert await list_statuses(owner, shoot) == [(member.id, "cancelled")]
 
 
-async def test_unverified_member_leads_the_roster(app, owner, shoot, member, general_call):
+async def test_unverified_member_is_first_in_the_roster(app, owner, shoot, member, general_call):
     unverified_member = await add_member(app, shoot, display_name="Zoé", is_email_verified=False)
 
     first_item = (await get_roster(owner, shoot))["members"][0]
@@ -41,7 +41,7 @@ async def test_unverified_member_leads_the_roster(app, owner, shoot, member, gen
     ("disabled_types", "is_mail_enabled", "is_reachable"),
     [([], False, False), (["call"], True, False), (["match"], True, True)],
 )
-async def test_roster_marks_member_who_switched_call_mail_off(
+async def test_roster_marks_member_who_disabled_call_mail(
     owner, shoot, member, member_call, disabled_types, is_mail_enabled, is_reachable
 ):
     prefs = {"disabled_types": disabled_types, "is_mail_enabled": is_mail_enabled}

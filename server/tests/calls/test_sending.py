@@ -2,7 +2,6 @@ import asyncio
 
 import pytest
 
-from dev.seed.context import format_relative_date
 from tests.support.calls import (
     build_day_path,
     confirm_call,
@@ -157,7 +156,7 @@ async def test_unverified_member_is_notified_in_the_app_only(
 
 
 async def test_send_fails_for_a_past_day(owner, shoot):
-    date = format_relative_date(-1)
+    date = "2020-01-01"
     await create_entry(owner, shoot, date=date)
 
     response = await owner.post(f"{build_day_path(shoot, date)}/send")

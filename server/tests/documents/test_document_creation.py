@@ -32,6 +32,11 @@ async def test_member_sees_document_of_editor(editor, member, shoot):
     document = await create_document(editor, shoot)
 
     assert await list_documents(member, shoot) == [document]
+
+
+async def test_document_describes_its_upload(editor, shoot):
+    document = await create_document(editor, shoot)
+
     assert document["uploader_name"] == "Tom Keller"
     assert (document["mime"], document["size_bytes"]) == ("application/pdf", len(PDF_CONTENT))
 

@@ -1,8 +1,13 @@
 from uuid import uuid4
 
+import pytest
+from sqlalchemy import update
+
+from crewlight.auth.models import AttemptCounter
 from tests.support.crew import delete_member
 from tests.support.invites import create_invite, post_join
 from tests.support.notifications import list_notifications
+from tests.support.profiles import HIDE_USER_FUNCTIONS
 from tests.support.shoots import add_member, create_draft
 from tests.support.users import create_user
 
@@ -87,14 +92,27 @@ async def test_fourth_invite_to_one_user_in_a_day_is_refused(owner, user):
     assert "3 to the same person" in response.json()["message"]
 
 
+async def test_101st_invite_in_a_day_is_refused(app, owner, shoot, user):
+    await send_direct_invite(owner, shoot, await create_user(app))
+    async with app.state.session_factory.begin() as session:
+        await session.execute(update(AttemptCounter).values(attempt_count=99))
+    await send_direct_invite(owner, shoot, await create_user(app))
+
+    response = await post_direct_invite(owner, shoot, user)
+
+    assert response.status_code == 429
+    assert "100 invites a day" in response.json()["message"]
+
+
 async def test_member_cannot_be_invited(owner, shoot, member):
     response = await post_direct_invite(owner, shoot, member)
 
     assert response.json()["message"] == "Luc Petit is already on this shoot."
 
 
-async def test_user_who_blocks_owner_cannot_be_invited(owner, shoot, user):
-    await user.put(f"/users/{owner.id}/block")
+@pytest.mark.parametrize("hide_user", HIDE_USER_FUNCTIONS)
+async def test_blocked_or_suspended_user_cannot_be_invited(app, owner, shoot, user, hide_user):
+    await hide_user(app, owner, user)
 
     assert (await post_direct_invite(owner, shoot, user)).json()["code"] == "user_not_found"
 

@@ -30,7 +30,7 @@ async def test_page_follows_request_language(client, invite):
     assert "Inès Morvan vous invite à rejoindre" in response.text
 
 
-async def test_page_of_revoked_invite_shows_refusal_in_place_of_shoot(client, owner, invite):
+async def test_page_of_revoked_invite_shows_error_instead_of_shoot(client, owner, invite):
     await owner.delete(f"/invites/{invite['token']}")
 
     response = await client.get(f"/invite/{invite['token']}")

@@ -1,16 +1,13 @@
 import pytest
-from sqlalchemy import insert
 
-from crewlight.auth.models import Account
 from crewlight.core.clock import get_current_time
 from crewlight.invites.models import Invite
 from crewlight.shoots.memberships import MAX_MEMBERS_PER_SHOOT
-from crewlight.shoots.models import Membership
-from crewlight.users.models import User
 from tests.support.crew import delete_member, find_member
 from tests.support.invites import create_invite, post_join
 from tests.support.notifications import list_notifications
-from tests.support.shoots import create_draft
+from tests.support.profiles import suspend_user
+from tests.support.shoots import create_draft, insert_members
 from tests.support.users import update_row
 
 
@@ -18,20 +15,6 @@ async def assert_invite_is_invalid(user, invite):
     for response in [await user.get(f"/invites/{invite['token']}"), await post_join(user, invite)]:
         assert response.status_code == 404
         assert response.json()["message"] == "This invite is no longer valid."
-
-
-async def insert_members(app, shoot, member_count):
-    accounts = [
-        {"email": f"extra{index}@example.org", "password_hash": "", "language": "en"}
-        for index in range(member_count)
-    ]
-    profile = {"display_name": "Extra", "sort_name": "extra", "trades": [], "search_vector": ""}
-    async with app.state.session_factory.begin() as session:
-        user_ids = (await session.scalars(insert(Account).returning(Account.id), accounts)).all()
-        await session.execute(insert(User), [{"id": user_id, **profile} for user_id in user_ids])
-        session.add_all(
-            Membership(shoot_id=shoot["id"], user_id=user_id, role="actor") for user_id in user_ids
-        )
 
 
 async def test_preview_shows_title_and_owner_of_private_draft(owner, user):
@@ -147,6 +130,12 @@ async def test_invite_is_invalid_for_user_whom_owner_blocks(owner, invite, user)
 
 async def test_invite_is_invalid_for_user_who_blocks_owner(owner, invite, user):
     await user.put(f"/users/{owner.id}/block")
+
+    await assert_invite_is_invalid(user, invite)
+
+
+async def test_invite_of_suspended_owner_is_invalid(app, owner, invite, user):
+    await suspend_user(app, user, owner)
 
     await assert_invite_is_invalid(user, invite)
 

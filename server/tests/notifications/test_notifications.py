@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from crewlight.tasks.outbox import drain_outbox
@@ -72,3 +74,13 @@ async def test_app_link_page_links_to_requested_screen(client):
         'shoot/1?tab=crew"'
         in (await client.get("/open", params={"path": "/shoot/1?tab=crew"})).text
     )
+
+
+async def test_concurrent_first_saves_of_preferences_succeed(user):
+    prefs = {"disabled_types": ["match"], "is_mail_enabled": True}
+
+    responses = await asyncio.gather(
+        *(user.put("/users/me/notification-prefs", json=prefs) for _ in range(3))
+    )
+
+    assert [response.status_code for response in responses] == [200] * 3

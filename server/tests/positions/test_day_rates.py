@@ -13,7 +13,7 @@ MAX_DAY_RATE = Decimal("99999999.99")
 
 
 @pytest.mark.parametrize(
-    ("day_rate", "expected"),
+    ("day_rate", "expected_day_rate"),
     [
         ("350", "350.00"),
         ("350,50", "350.50"),
@@ -33,8 +33,8 @@ MAX_DAY_RATE = Decimal("99999999.99")
         (None, None),
     ],
 )
-async def test_create_position_parses_typed_day_rate(owner, shoot, day_rate, expected):
-    assert (await create_position(owner, shoot, day_rate=day_rate))["day_rate"] == expected
+async def test_create_position_parses_typed_day_rate(owner, shoot, day_rate, expected_day_rate):
+    assert (await create_position(owner, shoot, day_rate=day_rate))["day_rate"] == expected_day_rate
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,12 @@
 import asyncio
+from datetime import date
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import insert
 
+from crewlight.positions.models import Position
+from crewlight.positions.service import MAX_POSITIONS_PER_SHOOT
 from tests.support.positions import build_position_body, create_position, hire_user, list_positions
 from tests.support.realtime import open_socket, receive_until
 from tests.support.shoots import create_shoot
@@ -76,14 +80,22 @@ async def test_create_position_refuses_id_of_another_shoots_position(owner, user
     assert (await user.post("/positions", json=body)).status_code == 409
 
 
-async def test_create_position_fails_at_limit(owner, shoot, monkeypatch):
-    monkeypatch.setattr("crewlight.positions.service.MAX_POSITIONS_PER_SHOOT", 2)
-    for _ in range(2):
-        await create_position(owner, shoot)
+async def test_create_position_fails_at_limit(app, owner, shoot):
+    row = build_position_body(
+        shoot,
+        kind="job",
+        description="",
+        currency="EUR",
+        available_from=date(2090, 3, 8),
+        headcount=1,
+    )
+    async with app.state.session_factory.begin() as session:
+        await session.execute(insert(Position), [row] * (MAX_POSITIONS_PER_SHOOT - 1))
+    await create_position(owner, shoot)
 
     response = await owner.post("/positions", json=build_position_body(shoot))
 
-    assert response.json()["message"] == "This shoot has reached the limit of 2 positions."
+    assert response.json()["message"] == "This shoot has reached the limit of 200 positions."
 
 
 async def test_create_position_fails_after_wrap(owner, shoot):
@@ -111,13 +123,15 @@ async def test_update_position_keeps_omitted_fields(owner, shoot):
     assert response.json() == position | {"title": "Night gaffer"}
 
 
-@pytest.mark.parametrize(("day_rate", "expected"), [("350,50", "350.50"), ("", None), (None, None)])
-async def test_update_position_replaces_day_rate(owner, shoot, day_rate, expected):
+@pytest.mark.parametrize(
+    ("day_rate", "expected_day_rate"), [("350,50", "350.50"), ("", None), (None, None)]
+)
+async def test_update_position_replaces_day_rate(owner, shoot, day_rate, expected_day_rate):
     position = await create_position(owner, shoot, day_rate="320")
 
     response = await owner.patch(f"/positions/{position['id']}", json={"day_rate": day_rate})
 
-    assert response.json()["day_rate"] == expected
+    assert response.json()["day_rate"] == expected_day_rate
 
 
 async def test_headcount_cannot_go_below_filled_count(owner, user, member, shoot):

@@ -180,7 +180,7 @@ LINKS = st.tuples(
 ).map("".join)
 
 
-@settings(max_examples=500, deadline=None, database=None)
+@settings(max_examples=500, deadline=None, derandomize=True)
 @given(LINKS)
 def test_any_text_is_refused_or_becomes_stable_link_to_supported_host(text):
     try:

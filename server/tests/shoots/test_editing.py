@@ -3,7 +3,6 @@ from uuid import uuid4
 
 import pytest
 
-from dev.seed.context import format_relative_date
 from tests.support.files import upload_file
 from tests.support.shoots import build_shoot_body, create_draft
 
@@ -27,7 +26,7 @@ async def test_create_fails_when_end_date_precedes_start_date(owner):
 
 
 async def test_update_fails_when_start_date_passes_stored_end_date(owner, shoot):
-    body = {"start_date": format_relative_date(41)}
+    body = {"start_date": "2090-03-18"}
 
     response = await owner.patch(f"/shoots/{shoot['id']}", json=body)
 
@@ -94,3 +93,20 @@ async def test_retried_create_keeps_edits_made_since_first_attempt(owner):
 
 async def test_create_fails_with_id_of_shoot_owned_by_another_user(user, shoot):
     assert (await user.post("/shoots", json=build_shoot_body(id=shoot["id"]))).status_code == 409
+
+
+async def test_shoot_can_start_and_end_on_same_date(owner):
+    draft = await create_draft(owner, start_date="2090-05-01", end_date="2090-05-01")
+
+    assert draft["start_date"] == draft["end_date"]
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [("title", "A"), ("title", "a" * 81), ("description", "a" * 3001), ("genre", "western")],
+    ids=["short title", "long title", "long description", "unknown genre"],
+)
+async def test_create_reports_invalid_field(owner, field, value):
+    response = await owner.post("/shoots", json=build_shoot_body(**{field: value}))
+
+    assert list(response.json()["fields"]) == [field]

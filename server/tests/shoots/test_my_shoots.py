@@ -1,6 +1,5 @@
 import pytest
 
-from dev.seed.context import format_relative_date
 from tests.support.shoots import create_draft
 
 
@@ -15,16 +14,16 @@ async def test_list_excludes_shoots_of_other_users(user, shoot):
 
 
 async def test_list_excludes_shoots_that_end_before_min_end_date(owner, shoot):
-    response = await owner.get("/shoots", params={"min_end_date": format_relative_date(41)})
+    response = await owner.get("/shoots", params={"min_end_date": "2090-03-18"})
 
     assert response.json()["items"] == []
 
 
 async def test_pages_list_active_shoots_by_start_date_then_archived(owner):
-    archived = await create_draft(owner, title="Archived", start_date=format_relative_date(1))
+    archived = await create_draft(owner, title="Archived", start_date="2090-03-01")
     await owner.post(f"/shoots/{archived['id']}/archive")
-    await create_draft(owner, title="Later", start_date=format_relative_date(20))
-    await create_draft(owner, title="Sooner", start_date=format_relative_date(10))
+    await create_draft(owner, title="Later", start_date="2090-03-03")
+    await create_draft(owner, title="Sooner", start_date="2090-03-02")
 
     first_page = (await owner.get("/shoots", params={"limit": 1})).json()
     last_page = (await owner.get("/shoots", params={"cursor": first_page["next_cursor"]})).json()
@@ -36,3 +35,9 @@ async def test_pages_list_active_shoots_by_start_date_then_archived(owner):
 @pytest.mark.parametrize("cursor", ["not base64", "é", "W10=", "WyJhIiwiYiIsImMiXQ=="])
 async def test_list_rejects_malformed_cursor(user, cursor):
     assert (await user.get("/shoots", params={"cursor": cursor})).json()["code"] == "invalid_cursor"
+
+
+async def test_list_rejects_page_size_above_100(user):
+    response = await user.get("/shoots", params={"limit": 101})
+
+    assert response.json()["fields"] == {"limit": "Enter 100 or less."}

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.shoots import create_draft, create_shoot
 
 
@@ -47,3 +49,27 @@ async def test_private_shoot_is_not_found_for_non_member(owner, user):
     shoot = await create_shoot(owner, visibility="private")
 
     assert (await user.get(f"/shoots/{shoot['id']}")).status_code == 404
+
+
+async def test_publish_fails_after_wrap(owner, shoot):
+    await owner.post(f"/shoots/{shoot['id']}/wrap")
+
+    assert (await owner.post(f"/shoots/{shoot['id']}/publish")).json()["code"] == "shoot_wrapped"
+
+
+@pytest.mark.parametrize("transitions", [[], ["publish"], ["publish", "wrap"]])
+async def test_shoot_can_be_archived_from_any_status(owner, transitions):
+    draft = await create_draft(owner)
+    for transition in transitions:
+        (await owner.post(f"/shoots/{draft['id']}/{transition}")).raise_for_status()
+
+    assert (await owner.post(f"/shoots/{draft['id']}/archive")).json()["status"] == "archived"
+
+
+async def test_public_page_omits_contact_details(owner, user, shoot):
+    (await owner.patch("/users/me", json={"phone": "+33639981234"})).raise_for_status()
+
+    page = (await user.get(f"/shoots/{shoot['id']}")).raise_for_status().text
+
+    assert "+33639981234" not in page
+    assert owner.email not in page

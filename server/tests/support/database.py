@@ -1,3 +1,5 @@
+import asyncio
+
 from sqlalchemy import text
 
 from crewlight.core.models import load_metadata
@@ -26,3 +28,10 @@ async def wait_until_blocked(app, tasks):
         async with app.state.session_factory() as session:
             if await session.scalar(COUNT_WAITING_CONNECTIONS) == len(tasks):
                 return
+
+
+async def start_blocked_request(app, request):
+    """Start `request`, and return its task once it waits for a database lock."""
+    task = asyncio.create_task(request)
+    await wait_until_blocked(app, [task])
+    return task

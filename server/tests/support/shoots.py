@@ -1,14 +1,22 @@
-from crewlight.shoots.models import Membership
-from dev.seed.context import format_relative_date
-from tests.support.users import create_user
+from uuid import UUID
+
+from sqlalchemy import insert
+
+from crewlight.auth.models import Account
+from crewlight.shoots.models import Membership, Shoot, ShootStatus
+from crewlight.shoots.queries import get_shoot_detail
+from crewlight.shoots.schemas import ShootCreate
+from crewlight.users.models import User
+from tests.support.users import create_user, generate_email
 
 
 def build_shoot_body(**overrides):
+    """The dates are fixed and far in the future. The first of the ten days is a Wednesday."""
     return {
         "title": "The Last Keeper",
         "genre": "short_film",
-        "start_date": format_relative_date(30),
-        "end_date": format_relative_date(40),
+        "start_date": "2090-03-08",
+        "end_date": "2090-03-17",
         "location_city": "Brest",
         "region": "FR-BRE",
         **overrides,
@@ -25,6 +33,17 @@ async def create_shoot(owner, **overrides):
     return (await owner.post(f"/shoots/{draft['id']}/publish")).raise_for_status().json()
 
 
+async def insert_published_shoot(app, owner):
+    """Return what `create_shoot` does, at a fraction of its cost."""
+    values = ShootCreate(**build_shoot_body(time_zone="Europe/Paris"))
+    owner_id = UUID(owner.id)
+    async with app.state.session_factory.begin() as session:
+        session.add(Shoot(owner_id=owner_id, status=ShootStatus.PUBLISHED, **values.model_dump()))
+        await session.flush()
+        session.add(Membership(shoot_id=values.id, user_id=owner_id, role="producer"))
+        return (await get_shoot_detail(session, values.id, owner_id)).model_dump(mode="json")
+
+
 async def add_member(app, shoot, user=None, role="electrician", is_editor=False, **profile):
     """Add `user`, or a new user with `profile`, to the shoot and return their client."""
     user = user or await create_user(app, **profile)
@@ -33,3 +52,17 @@ async def add_member(app, shoot, user=None, role="electrician", is_editor=False,
             Membership(shoot_id=shoot["id"], user_id=user.id, role=role, is_editor=is_editor)
         )
     return user
+
+
+async def insert_members(app, shoot, member_count):
+    accounts = [
+        {"email": generate_email(), "password_hash": "", "language": "en"}
+        for _ in range(member_count)
+    ]
+    profile = {"display_name": "Extra", "sort_name": "extra", "trades": [], "search_vector": ""}
+    async with app.state.session_factory.begin() as session:
+        user_ids = (await session.scalars(insert(Account).returning(Account.id), accounts)).all()
+        await session.execute(insert(User), [{"id": user_id, **profile} for user_id in user_ids])
+        session.add_all(
+            Membership(shoot_id=shoot["id"], user_id=user_id, role="actor") for user_id in user_ids
+        )

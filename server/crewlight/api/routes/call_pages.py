@@ -11,7 +11,7 @@ from crewlight.calls.messages import CallMessage, build_detail_lines, format_slo
 from crewlight.calls.slots import compute_slot_digest
 from crewlight.calls.state import DayState
 from crewlight.core.i18n import Language, LocalizedText, localize_date
-from crewlight.core.links import build_shoot_path
+from crewlight.core.links import MY_SHOOTS_PATH, build_shoot_path
 
 router = APIRouter(include_in_schema=False)
 
@@ -36,14 +36,15 @@ INVALID_HINT = LocalizedText(
 def _build_call_page(day: DayState, slot_digest: str, language: Language) -> PageContent:
     [call] = day.calls
     paragraphs = build_detail_lines(day, CallMessage(call.slot, call.previous_slot), language)
+    hints = []
     submit_label = None
     if call.slot is None:
         title = CANCELLED_TITLE
     elif compute_slot_digest(call.slot) != slot_digest:
         title = OUTDATED_TITLE
-        paragraphs.append(OUTDATED_HINT.translate(language))
+        hints.append(OUTDATED_HINT.translate(language))
         if not call.is_confirmed:
-            paragraphs.append(CONFIRM_ELSEWHERE_HINT.translate(language))
+            hints.append(CONFIRM_ELSEWHERE_HINT.translate(language))
     elif call.is_confirmed:
         title = CONFIRMED_TITLE
     else:
@@ -53,6 +54,7 @@ def _build_call_page(day: DayState, slot_digest: str, language: Language) -> Pag
         title=title.translate(language),
         highlight=format_slot_time(call.slot) if call.slot else None,
         paragraphs=paragraphs,
+        hints=hints,
         submit_label=submit_label,
         app_path=build_shoot_path(day.shoot.id, "schedule", day.date),
     )
@@ -66,7 +68,7 @@ def _render_call_page(
     page = PageContent(
         title=INVALID_TITLE.translate(language),
         paragraphs=[INVALID_HINT.translate(language)],
-        app_path="/my-shoots",
+        app_path=MY_SHOOTS_PATH,
     )
     return render_page(request, language, page, status_code=404)
 

@@ -3,12 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from crewlight.api.dependencies import AppFileStore, CurrentUserId, DatabaseSession, RequestLanguage
-from crewlight.api.downloads import BINARY_RESPONSES, build_download_headers
+from crewlight.api.downloads import BINARY_RESPONSES
+from crewlight.api.exports import build_export_response
 from crewlight.call_sheets import service
 from crewlight.call_sheets.schemas import CallSheetCreate
 from crewlight.core.schemas import CalendarDate
 from crewlight.documents.schemas import ShootDocument
-from crewlight.files.inspection import PDF_MIME
 
 router = APIRouter(tags=["call-sheets"])
 
@@ -22,7 +22,7 @@ async def download_call_sheet(
     language: RequestLanguage,
 ) -> Response:
     file = await service.export_call_sheet(session, shoot_id, user_id, date, language)
-    return Response(file.content, media_type=PDF_MIME, headers=build_download_headers(file.name))
+    return build_export_response(file)
 
 
 @router.post("/shoots/{shoot_id}/call-sheets", status_code=201)

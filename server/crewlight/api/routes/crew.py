@@ -4,11 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from crewlight.api.dependencies import CurrentUserId, DatabaseSession, RequestLanguage
-from crewlight.api.downloads import BINARY_RESPONSES, build_download_headers
+from crewlight.api.downloads import BINARY_RESPONSES
+from crewlight.api.exports import build_export_response
 from crewlight.core.pagination import Page, PageParams
-from crewlight.crew import export, queries, service
+from crewlight.crew import export, queries
 from crewlight.crew.schemas import CrewMember, MemberUpdate
-from crewlight.workflows import member_removal
+from crewlight.workflows import member_editing, member_removal
 
 router = APIRouter(tags=["crew"])
 
@@ -21,16 +22,14 @@ async def list_members(
     viewer_id: CurrentUserId,
     language: RequestLanguage,
 ) -> Page[CrewMember]:
-    return await queries.fetch_crew_page(session, shoot_id, viewer_id, params, language)
+    return await queries.list_crew_page(session, shoot_id, viewer_id, params, language)
 
 
 @router.get("/shoots/{shoot_id}/members.xlsx", response_class=Response, responses=BINARY_RESPONSES)
 async def export_crew(
     shoot_id: UUID, session: DatabaseSession, viewer_id: CurrentUserId, language: RequestLanguage
 ) -> Response:
-    file = await export.export_crew(session, shoot_id, viewer_id, language)
-    headers = build_download_headers(file.file_name)
-    return Response(file.content, media_type=export.XLSX_MIME, headers=headers)
+    return build_export_response(await export.export_crew(session, shoot_id, viewer_id, language))
 
 
 @router.patch("/shoots/{shoot_id}/members/{user_id}")
@@ -42,7 +41,8 @@ async def update_member(
     viewer_id: CurrentUserId,
     language: RequestLanguage,
 ) -> CrewMember:
-    return await service.update_member(session, shoot_id, viewer_id, user_id, changes, language)
+    shoot = await member_editing.edit_member(session, shoot_id, viewer_id, user_id, changes)
+    return await queries.get_crew_member(session, shoot, user_id, language)
 
 
 @router.delete("/shoots/{shoot_id}/members/{user_id}", status_code=204)

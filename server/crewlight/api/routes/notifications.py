@@ -25,12 +25,12 @@ async def list_notifications(
 async def count_unread_notifications(
     session: DatabaseSession, user_id: CurrentUserId
 ) -> UnreadCount:
-    return await service.count_unread(session, user_id)
+    return await service.count_unread_notifications(session, user_id)
 
 
 @router.post("/notifications/read", status_code=204)
 async def mark_all_notifications_read(session: DatabaseSession, user_id: CurrentUserId) -> None:
-    await service.mark_read(session, user_id)
+    await service.mark_notifications_read(session, user_id)
 
 
 @router.get("/notifications/{notification_id}")
@@ -47,7 +47,7 @@ async def get_notification(
 async def mark_notification_read(
     notification_id: UUID, session: DatabaseSession, user_id: CurrentUserId
 ) -> None:
-    await service.mark_read(session, user_id, notification_id)
+    await service.mark_notifications_read(session, user_id, notification_id)
 
 
 @router.get("/users/me/notification-prefs")

@@ -4,7 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from crewlight.api.dependencies import CurrentUserId, DatabaseSession, RequestLanguage
-from crewlight.api.downloads import BINARY_RESPONSES, build_download_headers
+from crewlight.api.downloads import BINARY_RESPONSES
+from crewlight.api.exports import build_export_response
 from crewlight.api.pages import PageContent, render_page
 from crewlight.core.errors import ApiError
 from crewlight.core.pagination import Page, PageParams
@@ -61,18 +62,12 @@ async def delete_schedule_entry(
     await service.delete_entry(session, entry_id, user_id)
 
 
-def _build_calendar_response(content: bytes) -> Response:
-    return Response(
-        content, media_type="text/calendar", headers=build_download_headers("calls.ics")
-    )
-
-
 @router.get("/shoots/{shoot_id}/schedule/calendar", responses=BINARY_RESPONSES)
 async def download_calendar(
     shoot_id: UUID, session: DatabaseSession, user_id: CurrentUserId, language: RequestLanguage
 ) -> Response:
     """Serve the caller's own calls as an iCalendar file."""
-    return _build_calendar_response(await export_calendar(session, shoot_id, user_id, language))
+    return build_export_response(await export_calendar(session, shoot_id, user_id, language))
 
 
 @router.post("/shoots/{shoot_id}/schedule/calendar-links", status_code=201)
@@ -87,9 +82,8 @@ async def download_linked_calendar(
     token: str, request: Request, session: DatabaseSession, language: RequestLanguage
 ) -> Response:
     try:
-        claims = calendar_links.decode_calendar_token(token)
-        content = await export_calendar(session, claims.shoot_id, claims.user_id, claims.language)
+        file = await calendar_links.export_linked_calendar(session, token)
     except ApiError as error:
         page = PageContent(title=error.text.translate(language), app_path="/")
         return render_page(request, language, page, error.status_code)
-    return _build_calendar_response(content)
+    return build_export_response(file)

@@ -151,7 +151,7 @@ SCENES = [
 ]
 
 
-def render_picture(index: int) -> bytes:
+def render_image(index: int) -> bytes:
     """Return an 800 × 600 JPEG, always the same for one `index`."""
     palette, random = PALETTES[index % len(PALETTES)], Random(index)
     sky_column = ImageOps.colorize(

@@ -1,35 +1,19 @@
 import asyncio
 from uuid import UUID
 
-from sqlalchemy import text
-
 from crewlight.invites.joining import join_shoot
 from crewlight.invites.links import revoke_invite
 from crewlight.invites.models import Invite
 from crewlight.invites.schemas import InviteAcceptance
+from tests.support.database import start_blocked_request
 from tests.support.invites import create_invite, post_join
 from tests.support.users import create_user
-
-LOCK_WAIT_TIMEOUT_SECONDS = 20
-HAS_BLOCKED_TRANSACTION = text(
-    "SELECT EXISTS (SELECT FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-)
-
-
-async def start_blocked_request(session, request):
-    """Start `request`, and return its task once it waits for a lock that `session` holds."""
-    task = asyncio.create_task(request)
-    async with asyncio.timeout(LOCK_WAIT_TIMEOUT_SECONDS):
-        while not await session.scalar(HAS_BLOCKED_TRANSACTION):
-            assert not task.done()
-    return task
 
 
 async def test_join_that_waits_for_revocation_is_refused(app, owner, invite, user):
     async with app.state.session_factory.begin() as session:
         await revoke_invite(session, invite["token"], UUID(owner.id))
-        join_task = await start_blocked_request(session, post_join(user, invite))
+        join_task = await start_blocked_request(app, post_join(user, invite))
 
     assert (await join_task).json()["code"] == "invalid_invite"
 
@@ -37,7 +21,7 @@ async def test_join_that_waits_for_revocation_is_refused(app, owner, invite, use
 async def test_revocation_that_waits_for_join_keeps_both_writes(app, owner, invite, user):
     async with app.state.session_factory.begin() as session:
         await join_shoot(session, invite["token"], UUID(user.id), InviteAcceptance())
-        task = await start_blocked_request(session, owner.delete(f"/invites/{invite['token']}"))
+        task = await start_blocked_request(app, owner.delete(f"/invites/{invite['token']}"))
     await task
 
     async with app.state.session_factory() as session:
