@@ -7,6 +7,7 @@ from crewlight.follows.predicates import is_visible_to
 from crewlight.moderation.predicates import UserReference
 from crewlight.positions.models import Position, PositionStatus
 from crewlight.shoots.models import Shoot
+from crewlight.shoots.predicates import is_public
 
 
 def is_application_visible(owner_id: UserReference = Shoot.owner_id) -> ColumnElement[bool]:
@@ -18,3 +19,8 @@ def is_awaiting_decision() -> ColumnElement[bool]:
     return (Application.status == ApplicationStatus.PENDING) & (
         Position.status == PositionStatus.OPEN
     )
+
+
+def is_shoot_visible_to_applicant() -> ColumnElement[bool]:
+    """Build a predicate: the shoot is still public, or the applicant is hired or still pending."""
+    return is_public() | (Application.status == ApplicationStatus.ACCEPTED) | is_awaiting_decision()

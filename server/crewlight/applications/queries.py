@@ -1,10 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import case, func, or_, select
+from sqlalchemy import case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import Application, ApplicationStatus
-from crewlight.applications.predicates import is_application_visible, is_awaiting_decision
+from crewlight.applications.predicates import (
+    is_application_visible,
+    is_awaiting_decision,
+    is_shoot_visible_to_applicant,
+)
 from crewlight.applications.schemas import (
     ApplicationSummary,
     MyApplication,
@@ -20,7 +24,6 @@ from crewlight.positions.service import get_position_shoot_id
 from crewlight.shoots.models import Shoot
 from crewlight.shoots.overlaps import select_overlapping_title
 from crewlight.shoots.permissions import require_owner
-from crewlight.shoots.predicates import is_public
 from crewlight.shoots.schemas import build_shoot_summary
 from crewlight.users.models import User
 from crewlight.users.schemas import build_user_summary
@@ -40,17 +43,15 @@ def _build_my_application(
 async def list_my_applications(
     session: AsyncSession, user_id: UUID, params: PageParams
 ) -> Page[MyApplication]:
-    # A shoot that is no longer public stays visible only to its crew and pending applicants.
-    is_shoot_visible = or_(
-        is_public(),
-        Application.status == ApplicationStatus.ACCEPTED,
-        is_awaiting_decision(),
-    )
     statement = (
         select(Application, Position, Shoot, select_overlapping_title(user_id))
         .join_from(Application, Position)
         .join(Shoot)
-        .where(Application.applicant_id == user_id, is_application_visible(), is_shoot_visible)
+        .where(
+            Application.applicant_id == user_id,
+            is_application_visible(),
+            is_shoot_visible_to_applicant(),
+        )
     )
     return await fetch_page(
         session,

@@ -73,8 +73,10 @@ async def notify_users(
     )
     notification_ids = {row.user_id: row.id for row in result}
     await publish_user_event(session, EventType.NOTIFICATION_NEW, list(notification_ids))
-    for batch in chunked(notification_ids.values(), PUSH_BATCH_SIZE):
-        enqueue_message(session, PushBatch(notification_ids=batch))
+    is_match = content.type is NotificationType.MATCH
+    for ids in chunked(notification_ids.values(), PUSH_BATCH_SIZE):
+        batch = PushBatch(kind="match_push" if is_match else "push", notification_ids=ids)
+        enqueue_message(session, batch)
 
 
 async def notify_and_mail_users(
