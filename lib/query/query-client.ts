@@ -1,4 +1,10 @@
-import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  type InvalidateOptions,
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import { convertToApiError } from '@/lib/api/api-error';
 import { showErrorToast } from '@/lib/feedback/toast-store';
@@ -27,19 +33,28 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-async function invalidateKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
-  // An invalidation does not restart a first load, whose response can predate the change.
-  const firstLoads = queryClient
+async function invalidateKey(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  options: InvalidateOptions,
+): Promise<void> {
+  // A fetch that is not restarted, as a first load never is, can predate the change.
+  const uncancelledQueries = queryClient
     .getQueryCache()
     .findAll({ queryKey, fetchStatus: 'fetching' })
-    .filter((query) => query.state.data === undefined);
-  await queryClient.invalidateQueries({ queryKey });
-  await queryClient.invalidateQueries({
-    predicate: (query) => firstLoads.includes(query) && query.state.data !== undefined,
-  });
+    .filter((query) => options.cancelRefetch === false || query.state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey }, options);
+  await queryClient.invalidateQueries(
+    { predicate: (query) => uncancelledQueries.includes(query) && query.state.data !== undefined },
+    options,
+  );
 }
 
 /** Marks the queries under `keys` stale, and resolves when those on screen have refetched. */
-export async function invalidateKeys(queryClient: QueryClient, keys: QueryKey[]): Promise<void> {
-  await Promise.all(keys.map((queryKey) => invalidateKey(queryClient, queryKey)));
+export async function invalidateKeys(
+  queryClient: QueryClient,
+  keys: QueryKey[],
+  options: InvalidateOptions = {},
+): Promise<void> {
+  await Promise.all(keys.map((queryKey) => invalidateKey(queryClient, queryKey, options)));
 }

@@ -21,7 +21,7 @@ const STALE_DATA: Record<SocketMessage['type'], (QueryKey | ShootResource | 'all
   'applications.changed': ['positions', 'applicants', myApplications, listings],
   'membership.started': ['all', myShoots, myCalls, myApplications],
   'membership.ended': [myShoots, myCalls, myApplications],
-  'notification.new': [notifications],
+  'notification.new': [notifications, listings],
   'push.received': [],
   'session.ended': [],
   pong: [],
@@ -39,5 +39,6 @@ export function applySocketMessage(
     if (typeof target !== 'string') return [target];
     return shootId ? [buildShootKey(shootId, target === 'all' ? undefined : target)] : [];
   });
-  void invalidateKeys(queryClient, keys);
+  // A burst of messages shares the running fetch and one more, instead of restarting it each time.
+  void invalidateKeys(queryClient, keys, { cancelRefetch: false });
 }
