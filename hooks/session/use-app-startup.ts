@@ -5,6 +5,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -13,7 +14,7 @@ import type { Services } from '@/lib/device/services';
 import { restorePendingLink, subscribeToLinks } from '@/lib/navigation/pending-link-store';
 import { connectSavedFiles } from '@/lib/offline/saved-files';
 import { persistSessionChanges, restoreSession } from '@/lib/session/session-persistence';
-import { useSessionStore } from '@/lib/session/session-store';
+import { subscribeToSessionEnd, useSessionStore } from '@/lib/session/session-store';
 import { applyLanguagePreference, restoreLanguagePreference } from '@/lib/settings/language-store';
 
 const FONTS = {
@@ -52,6 +53,8 @@ export function useAppStartup({
       persistSessionChanges(tokenStorage),
       subscribeToAppState(),
       subscribeToLinks(),
+      // The cache holds the covers of private shoots.
+      subscribeToSessionEnd(() => void Image.clearDiskCache()),
     ];
     void restoreLanguagePreference().finally(() => setIsLanguageRestored(true));
     void restorePendingLink();
