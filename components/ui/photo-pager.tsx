@@ -28,7 +28,7 @@ export interface PhotoPagerProps<Photo> {
 export function PhotoPager<Photo extends PagerPhoto>(props: PhotoPagerProps<Photo>) {
   const { t } = useTranslation();
   return (
-    <FullScreenOverlay label={t('documents.viewer.title')} onClose={props.onClose}>
+    <FullScreenOverlay label={t('common.photoViewer.title')} onClose={props.onClose}>
       <PagerContent {...props} />
     </FullScreenOverlay>
   );
@@ -91,7 +91,7 @@ function PagerContent<Photo extends PagerPhoto>({
       >
         <IconButton variant="overlay" icon="close" label={t('common.close')} onPress={onClose} />
         <Text aria-live="polite" variant="body-strong" className="flex-1">
-          {t('documents.viewer.position', { position: currentIndex + 1, total: photos.length })}
+          {t('common.photoViewer.position', { position: currentIndex + 1, total: photos.length })}
         </Text>
         {photo && renderActions?.(photo)}
       </View>
@@ -104,7 +104,7 @@ function PagerContent<Photo extends PagerPhoto>({
             <IconButton
               variant="plain"
               icon="chevron-back"
-              label={t('documents.viewer.previous')}
+              label={t('common.photoViewer.previous')}
               onPress={() => scrollToPhoto(currentIndex - 1)}
             />
           )}
@@ -117,7 +117,7 @@ function PagerContent<Photo extends PagerPhoto>({
             <IconButton
               variant="plain"
               icon="chevron-forward"
-              label={t('documents.viewer.next')}
+              label={t('common.photoViewer.next')}
               onPress={() => scrollToPhoto(currentIndex + 1)}
             />
           )}

@@ -14,7 +14,7 @@ export function PhotoViewer<Photo extends PagerPhoto & { source: ImageSource | s
       {...props}
       renderPhoto={({ source, caption }) => (
         <Image
-          accessibilityLabel={caption ?? t('documents.categories.photo')}
+          accessibilityLabel={caption ?? t('common.photoViewer.photo')}
           source={source}
           contentFit="contain"
           // The zoom needs more pixels than the view has.

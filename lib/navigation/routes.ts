@@ -12,7 +12,7 @@ export type TabParamList = {
 
 export type AuthParamList = {
   Welcome: undefined;
-  Registration: undefined;
+  Registration: { email: string } | undefined;
   PasswordReset: { email: string };
   Policy: StackParamList['Policy'];
 };

@@ -7,6 +7,7 @@ import { mockRefusal } from '@/tests/support/mock-server';
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiBaseUrl: 'http://localhost' } } }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 test('production entry starts with the device adapters and reaches the configured API', async () => {

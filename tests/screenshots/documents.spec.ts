@@ -34,7 +34,7 @@ test('photos', async ({ openApp, t }) => {
   await tiles.locator('img').nth(5).waitFor();
   await captureScreen(page, 'documents/photos');
   await tiles.nth(1).click();
-  const viewer = page.getByRole('dialog', { name: t('documents.viewer.title') });
+  const viewer = page.getByRole('dialog', { name: t('common.photoViewer.title') });
   const photoName = await tiles.nth(1).getAttribute('aria-label');
   // The thumbnail stays in the DOM while the preview replaces it.
   const photo = viewer.getByRole('img', { name: photoName }).last();
