@@ -13,7 +13,8 @@ import type { ScreenProps } from '@/lib/navigation/routes';
 export function ProfileScreen({ route }: ScreenProps<'Profile'>) {
   const { userId } = route.params;
   const isOwnProfile = useOwnProfile().id === userId;
-  if (!isOwnProfile) return <PublicProfile userId={userId} />;
+  // A link changes the params in place, and the key closes any sheet about the previous user.
+  if (!isOwnProfile) return <PublicProfile key={userId} userId={userId} />;
   return (
     <Screen>
       <ScreenHeader />

@@ -2,6 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from '@/components/ui/form/text-field';
+import { MAX_FONT_SCALES } from '@/constants/accessibility';
 import { useColors } from '@/hooks/theme/use-colors';
 import { fontFamilies } from '@/theme.config';
 
@@ -17,7 +18,7 @@ export function CodeField<Values extends FieldValues>(
       hint={t('accounts.code.hint')}
       inputMode="numeric"
       autoComplete="one-time-code"
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
       style={{
         flex: 1,
         minWidth: 0,

@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
+import { MAX_FONT_SCALES } from '@/constants/accessibility';
 import { formatDayRateParts } from '@/lib/format/money';
 import type { Listing } from '@/lib/listings/listing';
 
 const VARIANTS = {
-  card: { amountVariant: 'heading', alignment: 'text-right' },
-  'action-bar': { amountVariant: 'title', alignment: 'text-left' },
+  card: { amountVariant: 'heading', alignment: 'text-right', maxWidth: 'max-w-full' },
+  'action-bar': { amountVariant: 'title', alignment: 'text-left', maxWidth: 'max-w-[55%]' },
 } as const;
 
 interface DayRateProps {
@@ -16,7 +17,7 @@ interface DayRateProps {
 
 export function DayRate({ listing, variant }: DayRateProps) {
   const { amount, unit } = formatDayRateParts(listing);
-  const { amountVariant, alignment } = VARIANTS[variant];
+  const { amountVariant, alignment, maxWidth } = VARIANTS[variant];
   if (unit === null) {
     return (
       <Text variant="small" color="content-muted" className={`max-w-[40%] ${alignment}`}>
@@ -25,8 +26,13 @@ export function DayRate({ listing, variant }: DayRateProps) {
     );
   }
   return (
-    <View className="max-w-[55%]">
-      <Text variant={amountVariant} numberOfLines={1} adjustsFontSizeToFit className={alignment}>
+    <View className={maxWidth}>
+      <Text
+        variant={amountVariant}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        className={alignment}
+      >
         {amount}
       </Text>
       <Text variant="small" color="content-muted" className={alignment}>

@@ -40,7 +40,11 @@ export function ReportSheet({ targetType, targetId, onClose }: ReportSheetProps)
       hasUnsavedChanges={form.formState.dirtyFields.details}
       onClose={onClose}
     >
-      <Field label={t('moderation.report.reason')} error={reason.fieldState.error?.message}>
+      <Field
+        label={t('moderation.report.reason')}
+        error={reason.fieldState.error?.message}
+        focusRef={reason.field.ref}
+      >
         <RadioGroup<string>
           label={t('moderation.report.reason')}
           options={Object.values(ReportReason).map((value) => ({

@@ -34,7 +34,13 @@ export function SearchResultList<Item extends { id: string }>({
   }, [searchKey]);
 
   return (
-    <View aria-busy={isLoading} className="flex-1" style={{ opacity: isLoading ? 0.6 : 1 }}>
+    // A collapsable view would reparent the native list each time its opacity changes.
+    <View
+      collapsable={false}
+      aria-busy={isLoading}
+      className="flex-1"
+      style={{ opacity: isLoading ? 0.6 : 1 }}
+    >
       <QueryList
         {...listProps}
         ref={listRef}
