@@ -7,7 +7,7 @@ test('network', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/network');
   await findText(page, 'Alice Meunier').waitFor();
   await captureScreen(page, 'network/everyone');
-  await clickButton(page, t('network.region'));
+  await clickButton(page, t('listings.filters.region'));
   await page
     .getByRole('checkbox', { name: /Brittany|Bretagne/ })
     .first()
