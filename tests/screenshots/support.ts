@@ -45,6 +45,8 @@ export function buildLongText(length: number) {
 
 /** Writes screenshots/<name>.<variant>.png and fails on a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
+  // A Modal gets its role only when its opening animation ends.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   if (!isLoading)
     await expect(page.getByRole('progressbar', { name: /^(Loading|Chargement)$/ })).toHaveCount(0);
   await page.waitForFunction(() =>
