@@ -9,7 +9,7 @@ import { QueryList } from '@/components/ui/query-list';
 import { ActionBar, Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionedRow } from '@/components/ui/sectioned-row';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { useCallRoster } from '@/hooks/calls/use-calls';
 import { useCurrentTime } from '@/hooks/calls/use-current-time';
 import { useShootRoom } from '@/hooks/realtime/use-socket';
@@ -20,7 +20,13 @@ import { formatShortDay } from '@/lib/format/days';
 import { joinDetails } from '@/lib/format/text';
 
 export function RosterSkeleton() {
-  return <SkeletonRows rowCount={7} leadingClassName="size-11 rounded-full" />;
+  return (
+    <>
+      <SkeletonBlock className="h-24 rounded-card" />
+      <SkeletonBlock className="my-4 h-3 w-28" />
+      <SkeletonRows rowCount={5} leadingClassName="size-11 rounded-full" />
+    </>
+  );
 }
 
 export function Roster({ shoot, date }: { shoot: ShootDetail; date: string }) {

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { UserRow } from '@/components/profiles/user-row';
 import { RowGroup } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { SectionHeader } from '@/components/ui/section-header';
 import { TextSection } from '@/components/ui/text-section';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { openMap } from '@/lib/device/external-links';
@@ -15,9 +17,12 @@ export function ShootAbout({ shoot }: { shoot: ShootDetail }) {
     <>
       <TextSection title={t('shoots.about')} text={shoot.description} />
       {owner && (
-        <RowGroup>
-          <UserRow user={owner} />
-        </RowGroup>
+        <View className="-mt-2">
+          <SectionHeader title={t('shoots.owner')} />
+          <RowGroup>
+            <UserRow user={owner} />
+          </RowGroup>
+        </View>
       )}
       {(safetyNote !== null || hospital !== null) && (
         <RowGroup>

@@ -34,7 +34,7 @@
       {% for paragraph in page.paragraphs %}
       <p>{{ paragraph }}</p>
       {% endfor %}
-      {% if page.hints | default(false) %}<p class="hint">{{ page.hints | join(' ') }}</p>{% endif %}
+      {% if page.hints %}<p class="hint">{{ page.hints | join(' ') }}</p>{% endif %}
       {% if page.submit_label or links %}
       <div class="actions">
         {% if page.submit_label %}
