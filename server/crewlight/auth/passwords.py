@@ -1,9 +1,8 @@
-import unicodedata
-
 import bcrypt
 
 from crewlight.core.concurrency import run_cpu_bound
 from crewlight.core.settings import get_settings
+from crewlight.core.text import normalize_unicode
 
 # bcrypt raises on longer input.
 MAX_PASSWORD_BYTES = 72
@@ -11,7 +10,7 @@ MAX_PASSWORD_BYTES = 72
 
 def encode_password(password: str) -> bytes:
     """Encode in NFC, because keyboards differ in how they compose accented letters."""
-    return unicodedata.normalize("NFC", password).encode()
+    return normalize_unicode(password).encode()
 
 
 async def hash_password(password: str) -> str:
