@@ -23,21 +23,40 @@ async def clients(app, shoot, owner, editor, member, user, client):
 
 
 @pytest.fixture
-async def request_route(app, shoot, owner, user, clients):
-    """Return a function that calls a Route as a role and returns the status code."""
-    position = await create_position(owner, shoot)
-    placeholders = {
+def route():
+    """None for a test of all routes. A test of one route overrides it with a parameter."""
+
+
+@pytest.fixture
+async def placeholders(app, shoot, owner, user, route):
+    """The values of the placeholders. A resource is created only if `route` refers to it."""
+
+    def is_needed(name):
+        return route is None or name in route.path
+
+    values = {
         "shoot_id": shoot["id"],
         "date": shoot["start_date"],
         "end_date": shoot["end_date"],
-        "position_id": position["id"],
         "applicant_id": user.id,
-        "application_id": (await create_application(user, position))["id"],
-        "member_id": (await add_member(app, shoot)).id,
-        "token": (await create_invite(owner, shoot))["token"],
         "entry_id": (await create_entry(owner, shoot, location=None))["id"],
-        "document_id": (await create_document(owner, shoot, encode_image()))["id"],
     }
+    if is_needed("position_id") or is_needed("application_id"):
+        position = await create_position(owner, shoot)
+        values["position_id"] = position["id"]
+        values["application_id"] = (await create_application(user, position))["id"]
+    if is_needed("member_id"):
+        values["member_id"] = (await add_member(app, shoot)).id
+    if is_needed("token"):
+        values["token"] = (await create_invite(owner, shoot))["token"]
+    if is_needed("document_id"):
+        values["document_id"] = (await create_document(owner, shoot, encode_image()))["id"]
+    return values
+
+
+@pytest.fixture
+def request_route(owner, clients, placeholders):
+    """Return a function that calls a Route as a role and returns the status code."""
 
     async def send_request(route, role):
         if route.body and "file_id" in route.body:

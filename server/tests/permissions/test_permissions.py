@@ -35,6 +35,16 @@ async def test_private_shoot_is_not_found_on_any_route(request_route, owner, sho
     assert status_codes == dict.fromkeys(map(str, ROUTES), 404)
 
 
+async def test_archived_shoot_refuses_every_write(request_route, owner, shoot):
+    await owner.post(f"/shoots/{shoot['id']}/archive")
+    # A calendar link is signed, not stored.
+    writes = [route for route in ROUTES if route.method != "GET" and "calendar" not in route.path]
+
+    status_codes = {str(route): await request_route(route, "owner") for route in writes}
+
+    assert status_codes == dict.fromkeys(map(str, writes), 409)
+
+
 @pytest.mark.parametrize("role", VIEWERS)
 async def test_room_admits_members_only(socket_url, clients, shoot, role):
     async with open_socket(socket_url, clients[role]) as socket:

@@ -1,5 +1,6 @@
 import pytest
 
+from crewlight.catalog.service import TRADES
 from tests.support.users import create_account
 
 
@@ -52,6 +53,7 @@ async def test_display_name_is_normalized(user, typed_name, expected_name):
         ("display_name", "é" * 61, "Use at most 60 characters."),
         ("bio", "a" * 501, "Use at most 500 characters."),
         ("trades", [], "Choose at least 1."),
+        ("trades", list(TRADES)[:6], "Choose at most 5."),
         ("trades", ["astronaut"], "Choose an option from the list."),
         ("region", "Atlantis", "Choose an option from the list."),
     ],
