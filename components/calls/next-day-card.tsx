@@ -33,7 +33,7 @@ export function NextDayCard({ shoot, day }: { shoot: ShootDetail; day: CallDay }
           <Text variant="body-strong">
             {t(day.general_slot ? 'calls.generalCall' : 'calls.firstCall')}
           </Text>
-          <Text variant="small" color="content-muted" numberOfLines={2}>
+          <Text variant="small" color="content-muted" numberOfLines={3}>
             {slot.location ?? t('calls.noLocation')}
           </Text>
         </CallTime>

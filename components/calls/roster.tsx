@@ -8,8 +8,9 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { ActionBar, Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { SectionSkeleton } from '@/components/ui/section-skeleton';
 import { SectionedRow } from '@/components/ui/sectioned-row';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
+import { SkeletonBlock } from '@/components/ui/skeleton';
 import { useCallRoster } from '@/hooks/calls/use-calls';
 import { useCurrentTime } from '@/hooks/calls/use-current-time';
 import { useShootRoom } from '@/hooks/realtime/use-socket';
@@ -23,8 +24,7 @@ export function RosterSkeleton() {
   return (
     <>
       <SkeletonBlock className="h-24 rounded-card" />
-      <SkeletonBlock className="my-4 h-3 w-28" />
-      <SkeletonRows rowCount={5} leadingClassName="size-11 rounded-full" />
+      <SectionSkeleton rowCount={5} leadingClassName="size-11 rounded-full" />
     </>
   );
 }

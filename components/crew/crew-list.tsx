@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { SearchField } from '@/components/ui/search-field';
+import { SectionSkeleton } from '@/components/ui/section-skeleton';
 import { SectionedRow } from '@/components/ui/sectioned-row';
-import { SkeletonBlock, SkeletonRows } from '@/components/ui/skeleton';
 import { useCatalog } from '@/hooks/catalog/use-catalog';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
 import { filterCrew } from '@/lib/crew/crew-search';
@@ -56,12 +56,7 @@ export function CrewList({ query, memberCount, onMemberPress, onInvite }: CrewLi
             <CrewMemberRow member={member} onPress={onMemberPress} />
           </SectionedRow>
         )}
-        skeleton={
-          <>
-            <SkeletonBlock className="my-4 h-3 w-28" />
-            <SkeletonRows rowCount={6} leadingClassName="size-11 rounded-full" />
-          </>
-        }
+        skeleton={<SectionSkeleton rowCount={6} leadingClassName="size-11 rounded-full" />}
         empty={
           <EmptyState
             icon="search-outline"

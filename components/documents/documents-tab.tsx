@@ -12,7 +12,7 @@ import { UploadList } from '@/components/documents/upload-list';
 import { CardSegment } from '@/components/ui/card';
 import { QueryList } from '@/components/ui/query-list';
 import { SectionHeader } from '@/components/ui/section-header';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { SectionSkeleton } from '@/components/ui/section-skeleton';
 import { useDocumentOverlays } from '@/hooks/documents/use-document-overlays';
 import { useDocuments } from '@/hooks/documents/use-documents';
 import { type ShootDetail } from '@/lib/api/generated/api.schemas';
@@ -63,7 +63,7 @@ export function DocumentsTab({ shoot }: { shoot: ShootDetail }) {
         items={buildDocumentList(documents, filter)}
         renderItem={renderItem}
         header={<UploadList shootId={shoot.id} />}
-        skeleton={<SkeletonRows />}
+        skeleton={<SectionSkeleton />}
         empty={
           <DocumentsEmptyState
             hasDocuments={documents.length > 0}

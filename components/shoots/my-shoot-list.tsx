@@ -8,8 +8,8 @@ import { JoinByLinkButton } from '@/components/invites/join-by-link-button';
 import { ShootRow } from '@/components/shoots/shoot-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
+import { SectionSkeleton } from '@/components/ui/section-skeleton';
 import { SectionedRow } from '@/components/ui/sectioned-row';
-import { SkeletonRows } from '@/components/ui/skeleton';
 import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import { useMyShoots } from '@/hooks/shoots/use-shoots';
 import type { MyShoot } from '@/lib/api/generated/api.schemas';
@@ -39,7 +39,7 @@ export function MyShootList() {
         </SectionedRow>
       )}
       footer={<JoinByLinkButton />}
-      skeleton={<SkeletonRows leadingClassName="size-[52px] rounded-thumbnail" />}
+      skeleton={<SectionSkeleton leadingClassName="size-[52px] rounded-thumbnail" />}
       empty={
         <EmptyState
           icon="videocam-outline"

@@ -36,12 +36,13 @@ test('shoot editor', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/my-shoots');
   await clickButton(page, t('shoots.newShoot'));
   await fillField(page, t('shoots.editor.title'), 'Low Tide');
+  await captureScreen(page, 'shoots/editor');
   await fillField(page, t('shoots.editor.city'), 'Crozon');
   await pickDateTime(page, t('shoots.editor.startDate'), '2030-05-03');
   await pickDateTime(page, t('shoots.editor.endDate'), '2030-05-01');
   await clickButton(page, t('shoots.editor.saveDraft'));
   await page.getByRole('alert').waitFor();
-  await captureScreen(page, 'shoots/editor');
+  await captureScreen(page, 'shoots/editor-invalid');
   await clickButton(page, t('common.close'));
   await captureScreen(page, 'shoots/editor-discard');
 });

@@ -61,6 +61,8 @@ test('task to gather the crew opens the invite sheet', async () => {
 });
 
 test('task to set a call opens a new entry on the start date', async () => {
+  mockRoute('get', '/shoots/shoot-1/schedule', buildPage([]));
+  mockRoute('get', '/shoots/shoot-1/members', buildPage([]));
   await openShoot();
 
   await pressButton(/^Set the next call/);
