@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,12 +11,15 @@ import { Button } from '@/components/ui/button';
 import { useRegistration } from '@/hooks/auth/use-authentication';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
 import { registrationFormSchema } from '@/lib/auth/credential-forms';
+import type { AuthParamList } from '@/lib/navigation/routes';
 
-export function RegistrationScreen() {
+export function RegistrationScreen({
+  route,
+}: NativeStackScreenProps<AuthParamList, 'Registration'>) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(registrationFormSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
   });
   const submitForm = useFormSubmit(form, useRegistration().mutateAsync);
 

@@ -51,7 +51,7 @@ export function WelcomeScreen() {
       <Button
         variant="secondary"
         label={t('auth.register')}
-        onPress={() => navigation.navigate('Registration')}
+        onPress={() => navigation.navigate('Registration', { email: form.getValues('email') })}
       />
     </AuthLayout>
   );

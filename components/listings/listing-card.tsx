@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ApplicationBadge } from '@/components/applications/application-badge';
 import { DayRate } from '@/components/listings/day-rate';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -17,8 +18,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatLocation } = useCatalog();
-  const isApplicationActive =
-    listing.application_status === 'pending' || listing.application_status === 'accepted';
+  const { application_status: applicationStatus } = listing;
   return (
     <Card
       className="mb-3 gap-3"
@@ -49,14 +49,13 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
             {listing.kind === 'casting' && (
               <Badge tone="info" label={t('positions.kinds.casting')} />
             )}
-            {listing.is_match && (
+            {listing.is_match && applicationStatus === null && (
               <Badge tone="accent" icon="sparkles" label={t('listings.card.match')} />
             )}
-            {listing.application_status !== null && (
-              <Badge
-                tone={isApplicationActive ? 'success' : 'neutral'}
-                label={t('listings.card.applied')}
-              />
+            {applicationStatus === 'pending' ? (
+              <Badge tone="success" label={t('listings.card.applied')} />
+            ) : (
+              applicationStatus !== null && <ApplicationBadge state={applicationStatus} />
             )}
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TOKENS } from '@/tests/support/fixtures/auth';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
@@ -6,19 +6,21 @@ import { fillField, pressButton } from '@/tests/support/interactions';
 import { mockRefusal, mockRoute } from '@/tests/support/mock-server';
 import { renderApp, renderSignedOutApp } from '@/tests/support/render-app';
 
-async function submitCredentials(buttonLabel = 'Sign in') {
+/** Resolves to the element with `expectedText`, which the response brings on screen. */
+async function submitCredentials(expectedText: string, buttonLabel = 'Sign in') {
   await fillField('Email', 'maelle@example.org');
   await fillField('Password', 'long enough');
-  await pressButton(buttonLabel);
+  // Synchronous, so that the account's cache is restored while findByText waits.
+  fireEvent.press(screen.getByRole('button', { name: buttonLabel }));
+  return screen.findByText(expectedText);
 }
 
 test('sign-in writes the tokens to secure storage', async () => {
   mockRoute('post', '/auth/login', TOKENS);
   const services = await renderSignedOutApp();
 
-  await submitCredentials();
+  await submitCredentials('My shoots');
 
-  await screen.findByRole('tab', { name: 'Listings' });
   expect(services.tokenStorage.writeTokens).toHaveBeenCalledWith(JSON.stringify(TOKENS));
 });
 
@@ -26,9 +28,9 @@ test('refused sign-in shows the field error and keeps the input', async () => {
   mockRefusal('post', '/auth/login', 401, { fields: { password: 'Wrong password.' } });
   await renderSignedOutApp();
 
-  await submitCredentials();
+  const fieldError = await submitCredentials('Wrong password.');
 
-  expect(await screen.findByText('Wrong password.')).toBeOnTheScreen();
+  expect(fieldError).toBeOnTheScreen();
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maelle@example.org');
 });
 
@@ -39,9 +41,9 @@ test('link opened while signed out is followed after a restart and sign-in', asy
   await screen.unmountAsync();
   await renderSignedOutApp();
 
-  await submitCredentials();
+  const shootTitle = await submitCredentials('The Last Keeper');
 
-  expect(await screen.findByText('The Last Keeper')).toBeOnTheScreen();
+  expect(shootTitle).toBeOnTheScreen();
 });
 
 test('registration leads to Profile setup', async () => {
@@ -50,9 +52,19 @@ test('registration leads to Profile setup', async () => {
   await renderSignedOutApp();
 
   await pressButton('Create an account');
-  await submitCredentials('Create my account');
+  const heading = await submitCredentials('Set up your profile', 'Create my account');
 
-  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+  expect(heading).toBeOnTheScreen();
+});
+
+test('registration starts with the email typed on Welcome', async () => {
+  await renderSignedOutApp();
+  await fillField('Email', 'maelle@example.org');
+
+  await pressButton('Create an account');
+
+  await screen.findByText('Join the crew.');
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('maelle@example.org');
 });
 
 test('refused refresh returns to Welcome', async () => {

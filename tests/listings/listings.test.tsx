@@ -21,13 +21,26 @@ async function renderListings(overrides: Partial<ListingSummary> = {}) {
 }
 
 test('card shows the shoot, rate, badges, location and dates', async () => {
-  await renderListings({ kind: 'casting', is_match: true, application_status: 'pending' });
+  await renderListings({ kind: 'casting', is_match: true });
 
-  const badges = ['Short film', 'Casting', 'Match', 'Applied'];
+  const badges = ['Short film', 'Casting', 'Match'];
   for (const text of ['The Last Keeper', '€320', ...badges, 'Brest, Brittany', '8–19 Mar 2090']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
+
+test.each([
+  ['pending', 'Applied'],
+  ['withdrawn', 'Withdrawn'],
+] as const)(
+  'card with a %s application shows "%s" in place of "Match"',
+  async (status, expectedBadge) => {
+    await renderListings({ is_match: true, application_status: status });
+
+    expect(screen.getByText(expectedBadge)).toBeOnTheScreen();
+    expect(screen.queryByText('Match')).toBeNull();
+  },
+);
 
 test('chosen filters and sort are sent to the server', async () => {
   const onRequest = await renderListings();
