@@ -92,6 +92,8 @@ test('listing with the longest values', async ({ openApp, t }) => {
     title: buildLongText(80),
     description: buildLongText(2000),
     day_rate: '12345.50',
+    // No seeded user is alerted to this trade, so the other captures stay unchanged.
+    trade: 'foley_artist',
   });
   const page = await openApp(await createUser());
   const card = page.getByRole('button', { name: position.title }).first();
