@@ -15,7 +15,7 @@ export function ProfileSkeleton() {
       <SkeletonBlock className="h-3.5" />
       <SkeletonBlock className="h-11 w-4/5" />
       <SkeletonBlock className="aspect-video rounded-card" />
-      <SkeletonRows rowCount={3} leadingClassName="size-[52px] rounded-thumbnail" />
+      <SkeletonRows rowCount={2} leadingClassName="size-[52px] rounded-thumbnail" />
     </View>
   );
 }
