@@ -11,7 +11,7 @@ export function ShootScreen({ navigation, route }: ScreenProps<'Shoot'>) {
     <QueryScreen query={query} skeleton={<ShootSkeleton />}>
       {(shoot) =>
         shoot.viewer_role === 'visitor' ? (
-          <PublicShootPage shoot={shoot} />
+          <PublicShootPage shoot={shoot} requestedTab={route.params.tab} />
         ) : (
           <ControlCentre
             key={shoot.id}

@@ -1,15 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
 import { PublicPositionList } from '@/components/positions/public-position-list';
 import { ShootAbout } from '@/components/shoots/shoot-about';
 import { ShootCoverHeader } from '@/components/shoots/shoot-cover-header';
 import { ShootScrollView } from '@/components/shoots/shoot-scroll-view';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
+import type { ShootTab } from '@/lib/navigation/routes';
 
-export function PublicShootPage({ shoot }: { shoot: ShootDetail }) {
+const CREW_ONLY_TABS: ShootTab[] = ['crew', 'schedule', 'documents'];
+
+interface PublicShootPageProps {
+  shoot: ShootDetail;
+  /** The tab of an old notification, or the one that was open when the user was removed. */
+  requestedTab: ShootTab | undefined;
+}
+
+export function PublicShootPage({ shoot, requestedTab = 'overview' }: PublicShootPageProps) {
+  const { t } = useTranslation();
   return (
     <Screen isEdgeToEdge>
       <ShootCoverHeader shoot={shoot} />
       <ShootScrollView shootId={shoot.id}>
+        {CREW_ONLY_TABS.includes(requestedTab) && (
+          <Notice icon="lock-closed-outline" message={t('shoots.crewOnly')} />
+        )}
         <ShootAbout shoot={shoot} />
         <PublicPositionList shoot={shoot} />
       </ShootScrollView>

@@ -85,6 +85,14 @@ test('visitor sees the public page without tabs', async () => {
   expect(screen.queryByRole('tab', { name: 'Crew' })).toBeNull();
 });
 
+test('visitor who follows a link to the schedule is told why it is missing', async () => {
+  mockRoute('get', '/shoots/shoot-1', buildShoot({ viewer_role: 'visitor' }));
+
+  await renderApp('/shoot/shoot-1?tab=schedule');
+
+  expect(await screen.findByText(/^You're not on this crew/)).toBeOnTheScreen();
+});
+
 test('shoot.updated event refreshes the shoot', async () => {
   const services = await openShoot();
   mockRoute('get', '/shoots/shoot-1', buildShoot({ title: 'Low Tide' }));
