@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import type { NotificationItem } from '@/lib/api/generated/api.schemas';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
@@ -110,14 +111,12 @@ test('failed toggle moves the switch back', async () => {
   mockRefusal('put', '/users/me/notification-prefs', 503, { message: 'Server down.' });
   await renderApp('/settings/notifications');
 
-  await fireEventAsync(
-    await screen.findByRole('switch', { name: 'Match alerts' }),
-    'valueChange',
-    false,
-  );
+  await fireEventAsync(await screen.findByLabelText('Match alerts'), 'valueChange', false);
 
   await screen.findByText('Server down.');
-  await waitFor(() => expect(screen.getByRole('switch', { name: 'Match alerts' })).toBeChecked());
+  // toBeChecked and role queries do not recognize Android's native switch.
+  const valueProp = Platform.OS === 'ios' ? 'value' : 'on';
+  await waitFor(() => expect(screen.getByLabelText('Match alerts')).toHaveProp(valueProp, true));
 });
 
 test('match preferences are saved with the added region', async () => {
