@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.accounts import put_email
 from tests.support.crew import find_member, patch_member
 from tests.support.notifications import list_notifications
 from tests.support.realtime import open_socket, receive_until
@@ -88,5 +89,17 @@ async def test_member_is_notified_of_actual_changes(owner, shoot, member, change
 async def test_update_reaches_room_of_shoot(socket_url, owner, shoot, member, editor):
     async with open_socket(socket_url, editor, shoot) as socket:
         await patch_member(owner, shoot, member, role_label="gaffer")
+
+        assert (await receive_until(socket, "crew.changed"))[-1]["shoot_id"] == shoot["id"]
+
+
+def patch_phone(user):
+    return user.patch("/users/me", json={"phone": "+33639981234"})
+
+
+@pytest.mark.parametrize("send_request", [patch_phone, put_email])
+async def test_contact_change_reaches_room_of_shoot(socket_url, owner, shoot, member, send_request):
+    async with open_socket(socket_url, owner, shoot) as socket:
+        (await send_request(member)).raise_for_status()
 
         assert (await receive_until(socket, "crew.changed"))[-1]["shoot_id"] == shoot["id"]

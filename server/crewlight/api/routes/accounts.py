@@ -10,7 +10,7 @@ from crewlight.auth.schemas import (
     PasswordConfirmation,
     VerificationCodeRequest,
 )
-from crewlight.workflows import account_deletion
+from crewlight.workflows import account_deletion, contact_changes
 
 router = APIRouter(tags=["accounts"])
 
@@ -19,7 +19,7 @@ router = APIRouter(tags=["accounts"])
 async def change_email(
     change: EmailChange, session: DatabaseSession, account_id: CurrentAccountId
 ) -> None:
-    await credentials.change_email(session, account_id, change)
+    await contact_changes.edit_email(session, account_id, change)
 
 
 @router.post("/users/me/email/code", status_code=204)

@@ -11,7 +11,7 @@ from crewlight.api.dependencies import (
 from crewlight.profiles import queries
 from crewlight.profiles.schemas import OwnProfile, Profile
 from crewlight.users.schemas import ProfileSetup, ProfileUpdate
-from crewlight.users.service import update_user
+from crewlight.workflows.contact_changes import edit_profile
 from crewlight.workflows.profile_setup import complete_profile_setup
 
 router = APIRouter(tags=["profiles"])
@@ -42,7 +42,7 @@ async def update_profile(
     user_id: CurrentUserId,
     language: RequestLanguage,
 ) -> OwnProfile:
-    await update_user(session, user_id, changes)
+    await edit_profile(session, user_id, changes)
     return await queries.get_own_profile(session, user_id, language)
 
 
