@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement
 
 from crewlight.positions.models import Position
-from crewlight.shoots.permissions import has_public_page
+from crewlight.shoots.predicates import has_public_page
 
 
 def has_public_listing() -> ColumnElement[bool]:

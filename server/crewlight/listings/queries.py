@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import Application
+from crewlight.applications.predicates import is_shoot_visible_to_applicant
 from crewlight.core.links import build_listing_path
 from crewlight.core.settings import get_settings
 from crewlight.cv.expressions import count_wrapped_shoots
@@ -14,8 +15,9 @@ from crewlight.listings.schemas import ListingDetail, ListingOwner
 from crewlight.moderation.predicates import has_no_block
 from crewlight.positions.models import Position
 from crewlight.positions.predicates import is_listed
-from crewlight.shoots.models import Membership, Shoot
+from crewlight.shoots.models import Shoot
 from crewlight.shoots.overlaps import select_overlapping_title
+from crewlight.shoots.predicates import has_member
 from crewlight.users.models import User
 from crewlight.users.schemas import build_user_summary
 
@@ -35,8 +37,7 @@ async def get_listing_detail(
     session: AsyncSession, position_id: UUID, user_id: UUID
 ) -> ListingDetail:
     """Return a position, open or not, if it is public or the user is a member or an applicant."""
-    is_member = exists().where(Membership.shoot_id == Shoot.id, Membership.user_id == user_id)
-    has_shoot_access = has_public_listing() | is_member
+    has_shoot_access = has_public_listing() | has_member(user_id)
     result = await session.execute(
         select(
             Position,
@@ -53,7 +54,7 @@ async def get_listing_detail(
         )
         .where(
             Position.id == position_id,
-            has_shoot_access | Application.id.is_not(None),
+            has_shoot_access | (Application.id.is_not(None) & is_shoot_visible_to_applicant()),
             has_no_block(user_id, Shoot.owner_id),
         )
     )

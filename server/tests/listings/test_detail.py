@@ -83,6 +83,15 @@ async def test_applicant_reads_position_without_its_private_shoot(owner, user, s
     assert (listing["can_view_shoot"], listing["shoot_description"]) == (False, "")
 
 
+async def test_private_shoot_is_hidden_from_rejected_applicant(owner, user, shoot, position):
+    application = await create_application(user, position)
+    await owner.post(f"/applications/{application['id']}/reject")
+
+    await owner.patch(f"/shoots/{shoot['id']}", json={"visibility": "private"})
+
+    assert (await get_listing(user, position))["code"] == "listing_not_found"
+
+
 async def test_block_hides_detail_from_applicant(owner, user, position):
     await create_application(user, position)
     await owner.put(f"/users/{user.id}/block")
