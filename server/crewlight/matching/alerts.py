@@ -1,10 +1,13 @@
+from decimal import Decimal
+
+from babel import Locale
 from babel.numbers import format_currency
 from sqlalchemy import literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.catalog.service import TRADES
-from crewlight.core.i18n import LocalizedText, build_localized_text
+from crewlight.core.i18n import Language, LocalizedText, build_localized_text
 from crewlight.core.links import build_listing_path
 from crewlight.matching.models import MatchAlert, MatchPrefs
 from crewlight.moderation.predicates import has_no_block
@@ -23,6 +26,13 @@ TITLES = {
 BODY = LocalizedText(en="{shoot} · {city} · {rate}", fr="{shoot} · {city} · {rate}")
 
 
+def _format_money(amount: Decimal, currency: str, language: Language) -> str:
+    pattern = Locale(language).currency_formats["standard"].pattern
+    if amount % 1 == 0:
+        pattern = pattern.replace(".00", "")
+    return format_currency(amount, currency, pattern, locale=language, currency_digits=False)
+
+
 def describe_day_rate(position: Position) -> LocalizedText:
     day_rate = position.day_rate
     if day_rate is None:
@@ -30,7 +40,7 @@ def describe_day_rate(position: Position) -> LocalizedText:
     if day_rate == 0:
         return LocalizedText(en="Unpaid", fr="Non rémunéré")
     amount = build_localized_text(
-        lambda language: format_currency(day_rate, position.currency, locale=language)
+        lambda language: _format_money(day_rate, position.currency, language)
     )
     return LocalizedText(en="{amount} per day", fr="{amount} par jour").format(amount=amount)
 

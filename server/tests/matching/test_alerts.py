@@ -1,8 +1,8 @@
 import pytest
-from tests.support.positions import create_position
 
 from crewlight.moderation.models import Block
 from tests.support.notifications import list_notifications
+from tests.support.positions import create_position
 from tests.support.shoots import add_member, create_draft, create_shoot
 from tests.support.users import create_user
 
