@@ -17,6 +17,7 @@ Item = TypeVar("Item")
 Columns = TypeVarTuple("Columns")
 
 _CURSOR_VALUES = TypeAdapter(list[object])
+_get_type_adapter: Callable[[type], TypeAdapter[object]] = cache(TypeAdapter)
 
 
 class PageParams(Schema):
@@ -27,11 +28,6 @@ class PageParams(Schema):
 class Page(Schema, Generic[Item]):
     items: list[Item]
     next_cursor: str | None
-
-
-@cache
-def _get_type_adapter(python_type: type) -> TypeAdapter[object]:
-    return TypeAdapter(python_type)
 
 
 class PageQuery(Generic[*Columns]):

@@ -12,6 +12,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    exists,
     func,
     select,
 )
@@ -65,8 +66,9 @@ SUMMARY_COLUMNS = (
     select(Application.status)
     .where(Application.position_id == Listing.position_id, Application.applicant_id == VIEWER_ID)
     .label("application_status"),
-    select(_match_prefs(MatchPrefs.trades, MatchPrefs.regions, MatchPrefs.genres))
+    exists()
     .where(MatchPrefs.user_id == VIEWER_ID)
+    .where(_match_prefs(MatchPrefs.trades, MatchPrefs.regions, MatchPrefs.genres))
     .label("is_match"),
 )
 SUMMARY_FIELD_NAMES = [column.key for column in SUMMARY_COLUMNS]
@@ -127,10 +129,12 @@ async def search_listings(
     session: AsyncSession, user_id: UUID, params: ListingsParams, language: Language
 ) -> Page[ListingSummary]:
     bind_values = params.model_dump() | {"viewer_id": user_id, "q": build_prefix_query(params.q)}
+    trades = params.trade
     if params.matches_only:
         # The planner can estimate the selectivity of values, but not that of a subquery.
-        bind_values |= (await get_match_prefs(session, user_id)).model_dump(mode="json")
-    trades = params.trade or bind_values.get("trades")
+        prefs = await get_match_prefs(session, user_id)
+        bind_values |= prefs.model_dump(mode="json")
+        trades = trades or prefs.trades
     if trades and params.sort is ListingSort.TRADE:
         # Redundant, but it lets the scan of the sort index skip every other trade.
         labels = [TRADES[trade].label.translate(language) for trade in trades]
