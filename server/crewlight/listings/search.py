@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from functools import lru_cache
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -109,7 +108,7 @@ def _get_sort_columns(sort: ListingSort, language: Language) -> list[SQLColumnEx
 @lru_cache(maxsize=256)
 def _build_query(
     filter_names: tuple[str, ...], sort: ListingSort, language: Language
-) -> PageQuery[*tuple[Any, ...]]:
+) -> PageQuery[UUID | None, *tuple[object, ...]]:
     statement = select(Listing.cover_file_id, *SUMMARY_COLUMNS).where(
         Listing.owner_id != VIEWER_ID,
         has_no_block(VIEWER_ID, Listing.owner_id),
