@@ -18,7 +18,12 @@ from crewlight.core.i18n import LocalizedText, build_localized_text
 from crewlight.core.links import build_shoot_path
 from crewlight.core.outbox import Mail, MailButton, enqueue_message
 from crewlight.core.settings import get_settings
-from crewlight.notifications.delivery import NotificationContent, is_reachable_by_mail, notify_users
+from crewlight.notifications.delivery import (
+    NotificationContent,
+    build_app_button,
+    is_reachable_by_mail,
+    notify_users,
+)
 from crewlight.notifications.models import NotificationType
 
 CONFIRM_LABEL = LocalizedText(en="Confirm call", fr="Confirmer ma convocation")
@@ -46,6 +51,10 @@ async def _fetch_tokens(
     return {row.membership_id: row.token for row in rows}
 
 
+def _build_day_path(day: DayState) -> str:
+    return build_shoot_path(day.shoot.id, "schedule", day.date)
+
+
 def _build_notification(day: DayState, message: CallMessage) -> NotificationContent:
     return NotificationContent(
         type=NotificationType.CALL,
@@ -54,7 +63,7 @@ def _build_notification(day: DayState, message: CallMessage) -> NotificationCont
             lambda language: " · ".join(build_detail_lines(day, message, language))
         ),
         target_id=day.shoot.id,
-        target_path=build_shoot_path(day.shoot.id, "schedule", day.date),
+        target_path=_build_day_path(day),
     )
 
 
@@ -71,6 +80,8 @@ def _build_mail(day: DayState, message: CallMessage, account: Account, token: st
         mail.button = MailButton(
             label=CONFIRM_LABEL.translate(account.language), url=get_settings().public_url + path
         )
+    else:
+        mail.button = build_app_button(_build_day_path(day), account.language)
     return mail
 
 

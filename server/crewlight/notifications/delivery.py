@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewlight.auth.models import Account
 from crewlight.core.clock import get_current_time
 from crewlight.core.events import EventType, publish_user_event
-from crewlight.core.i18n import LocalizedText
+from crewlight.core.i18n import Language, LocalizedText
 from crewlight.core.outbox import Mail, MailButton, PushBatch, enqueue_message
 from crewlight.core.settings import get_settings
 from crewlight.notifications.models import Notification, NotificationPrefs, NotificationType
@@ -79,12 +79,16 @@ async def notify_users(
         enqueue_message(session, batch)
 
 
+def build_app_button(app_path: str, language: Language) -> MailButton:
+    url = f"{get_settings().public_url}/open?{urlencode({'path': app_path})}"
+    return MailButton(label=OPEN_APP_LABEL.translate(language), url=url)
+
+
 async def notify_and_mail_users(
     session: AsyncSession, recipients: Recipients, content: NotificationContent
 ) -> None:
     """Notify `recipients`, and mail those whom mail reaches a button that opens the target."""
     await notify_users(session, recipients, content)
-    url = f"{get_settings().public_url}/open?{urlencode({'path': content.target_path})}"
     accounts = await session.scalars(
         select(Account).where(Account.id.in_(recipients), is_reachable_by_mail(content.type))
     )
@@ -94,6 +98,6 @@ async def notify_and_mail_users(
             language=account.language,
             subject=content.title.translate(account.language),
             paragraphs=[content.body.translate(account.language)],
-            button=MailButton(label=OPEN_APP_LABEL.translate(account.language), url=url),
+            button=build_app_button(content.target_path, account.language),
         )
         enqueue_message(session, mail, account.id, content.actor_id)

@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewlight.catalog.schemas import Genre
@@ -51,6 +51,8 @@ class Shoot(Base):
     status: Mapped[ShootStatus] = mapped_column(default=ShootStatus.DRAFT)
     safety_note: Mapped[str | None]
     nearest_hospital: Mapped[str | None]
+    # Its owner never published it, so wrapping does not give it a public page.
+    is_wrapped_draft: Mapped[bool] = mapped_column(default=False, server_default=false())
     # Set by an operator. A hidden shoot behaves as a private one.
     is_hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]

@@ -12,7 +12,11 @@ def is_public() -> ColumnElement[bool]:
 
 
 def has_public_page() -> ColumnElement[bool]:
-    return is_public() & Shoot.status.in_([ShootStatus.PUBLISHED, ShootStatus.WRAPPED])
+    return (
+        is_public()
+        & Shoot.status.in_([ShootStatus.PUBLISHED, ShootStatus.WRAPPED])
+        & ~Shoot.is_wrapped_draft
+    )
 
 
 def has_member(user_id: UUID) -> ColumnElement[bool]:

@@ -19,6 +19,7 @@ WRAPPED_BODY = LocalizedText(en="A new credit is on your CV.", fr="Un crÃ©dit sâ
 
 
 async def _wrap_shoot(session: AsyncSession, shoot: Shoot) -> None:
+    shoot.is_wrapped_draft = shoot.status is ShootStatus.DRAFT
     await set_shoot_status(session, shoot, ShootStatus.WRAPPED)
     await end_hiring(session, shoot)
     await create_cv_entries(session, shoot.id)

@@ -410,6 +410,9 @@ def upgrade() -> None:
         ),
         sa.Column("safety_note", sa.Text(), nullable=True),
         sa.Column("nearest_hospital", sa.Text(), nullable=True),
+        sa.Column(
+            "is_wrapped_draft", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("is_hidden", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("end_date >= start_date", name=op.f("ck_shoots_date_order")),

@@ -123,6 +123,16 @@ async def test_cancellation_is_sent_once(owner, shoot, member, member_call, read
     assert mail.paragraphs == ["The Last Keeper", "Was 07:00, Petit Minou lighthouse"]
 
 
+async def test_cancellation_mail_links_to_schedule(owner, shoot, member, member_call, read_mails):
+    await send_call(owner, shoot)
+    await owner.delete(f"/schedule-entries/{member_call['id']}")
+
+    await send_call(owner, shoot)
+
+    [_, mail] = await read_mails(member.email)
+    assert "tab%3Dschedule" in mail.button.url
+
+
 async def test_cancellation_reaches_member_who_confirmed_before_any_send(
     owner, shoot, member, member_call
 ):

@@ -47,3 +47,11 @@ async def test_job_wraps_shoot_after_local_midnight(
 
     async with job_context.session_factory() as session:
         assert await session.scalar(select(Shoot.status)) == expected_status
+
+
+async def test_wrapped_draft_is_not_found_for_non_member(owner, user):
+    draft = await create_draft(owner, start_date="2020-01-01", end_date="2020-01-02")
+
+    await owner.post(f"/shoots/{draft['id']}/wrap")
+
+    assert (await user.get(f"/shoots/{draft['id']}")).status_code == 404
