@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { HttpResponse } from 'msw';
 
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
 import {
@@ -9,13 +9,7 @@ import {
 } from '@/tests/support/fixtures/documents';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
 import { pickDateTime, pressButton, pressControl } from '@/tests/support/interactions';
-import {
-  API_BASE_URL,
-  buildPage,
-  mockRefusal,
-  mockRoute,
-  mockServer,
-} from '@/tests/support/mock-server';
+import { buildPage, mockPendingRoute, mockRefusal, mockRoute } from '@/tests/support/mock-server';
 import { renderApp, setOnline } from '@/tests/support/render-app';
 
 async function openDocuments(documents: ShootDocument[] = [], viewerRole = 'editor') {
@@ -38,12 +32,8 @@ async function pickFile(name = 'Risk assessment.pdf') {
 
 /** Holds the response to POST /files until the returned function is called. */
 function deferFileResponse() {
-  let sendResponse;
-  const response = new Promise<Response>((resolve) => {
-    sendResponse = () => resolve(HttpResponse.json({ id: 'file-1' }));
-  });
-  mockServer.use(http.post(`${API_BASE_URL}/files`, () => response));
-  return sendResponse;
+  const sendResponse = mockPendingRoute('post', '/files');
+  return () => sendResponse(HttpResponse.json({ id: 'file-1' }));
 }
 
 test('category chip hides the other categories', async () => {

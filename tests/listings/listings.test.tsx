@@ -1,10 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { http } from 'msw';
 
 import type { ListingSummary } from '@/lib/api/generated/api.schemas';
 import { buildListingSummary } from '@/tests/support/fixtures/listings';
 import { fillField, pickDateTime, pressButton, pressControl } from '@/tests/support/interactions';
-import { API_BASE_URL, buildPage, mockRoute, mockServer } from '@/tests/support/mock-server';
+import { buildPage, mockPendingRoute, mockRoute } from '@/tests/support/mock-server';
 import { renderApp, setOnline } from '@/tests/support/render-app';
 
 const SEARCH_LABEL = 'Role, shoot or city';
@@ -76,7 +75,7 @@ test('keystroke in the search field re-renders no card', async () => {
 
 test('previous results stay while a new filter loads', async () => {
   await renderListings();
-  mockServer.use(http.get(`${API_BASE_URL}/listings`, () => new Promise<never>(() => undefined)));
+  mockPendingRoute('get', '/listings');
 
   await pressControl('checkbox', 'Paid only');
 

@@ -1,15 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { http, HttpResponse } from 'msw';
+import { HttpResponse } from 'msw';
 
 import { buildNetworkUser, buildProfile } from '@/tests/support/fixtures/profiles';
 import { fillField, pressButton, pressControl } from '@/tests/support/interactions';
-import {
-  API_BASE_URL,
-  buildPage,
-  mockRefusal,
-  mockRoute,
-  mockServer,
-} from '@/tests/support/mock-server';
+import { buildPage, mockPendingRoute, mockRefusal, mockRoute } from '@/tests/support/mock-server';
 import { renderApp, setOnline } from '@/tests/support/render-app';
 
 async function expectFollowerCount(expectedCount: number) {
@@ -25,10 +19,8 @@ async function openProfile() {
 
 /** Leaves the follow request pending, and returns a function that makes it fail. */
 function mockPendingFollow() {
-  let failRequest;
-  const response = new Promise((resolve) => (failRequest = () => resolve(HttpResponse.error())));
-  mockServer.use(http.put(`${API_BASE_URL}/users/user-ines/follow`, () => response));
-  return failRequest;
+  const sendResponse = mockPendingRoute('put', '/users/user-ines/follow');
+  return () => sendResponse(HttpResponse.error());
 }
 
 test('Follow raises the count before the server answers', async () => {

@@ -51,3 +51,17 @@ export function mockRefusal(
 export function buildPage<Item>(items: Item[], nextCursor: string | null = null) {
   return { items, next_cursor: nextCursor };
 }
+
+const pendingResponders: ((response: Response) => void)[] = [];
+
+/** Leaves requests to `path` unanswered, and returns the function that answers them. */
+export function mockPendingRoute(method: Method, path: string) {
+  const response = new Promise<Response>((resolve) => pendingResponders.push(resolve));
+  mockServer.use(http[method](API_BASE_URL + path, () => response));
+  return pendingResponders.at(-1);
+}
+
+/** An unanswered request would time out after Jest has torn its environment down. */
+export function failPendingRequests() {
+  pendingResponders.splice(0).forEach((sendResponse) => sendResponse(HttpResponse.error()));
+}

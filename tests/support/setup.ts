@@ -6,7 +6,7 @@ import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { endSession, useSessionStore } from '@/lib/session/session-store';
 import '@/tests/support/console-filter';
-import { mockServer } from '@/tests/support/mock-server';
+import { failPendingRequests, mockServer } from '@/tests/support/mock-server';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -47,6 +47,7 @@ beforeAll(() => mockServer.listen());
 afterEach(async () => {
   jest.useRealTimers();
   cleanup();
+  await act(async () => failPendingRequests());
   endSession();
   useSessionStore.setState(useSessionStore.getInitialState());
   onlineManager.setOnline(true);
