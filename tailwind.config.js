@@ -5,6 +5,8 @@ const mapValues = (object, transform) =>
 
 module.exports = {
   content: { relative: true, files: ['./{app,components}/**/*.{ts,tsx}'] },
+  // No class uses `dark:`. In the default mode, nativewind throws when the preview loads its styles.
+  darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
     extend: {
