@@ -26,7 +26,8 @@ if (preparation.status !== 0) process.exit(1);
 if (!process.env.EXPO_OFFLINE)
   await lookup('api.expo.dev').catch(() => (process.env.EXPO_OFFLINE = '1'));
 
-const uvicornOptions = `--host 0.0.0.0 --port ${Number(expoPort) + 1} --reload --no-access-log`;
+// No --reload: the reloader process can hang at Ctrl-C and keep the port.
+const uvicornOptions = `--host 0.0.0.0 --port ${Number(expoPort) + 1} --no-access-log`;
 const backend = concurrently(
   [
     { name: 'api', command: `uv run uvicorn --factory dev.main:create_dev_app ${uvicornOptions}` },
