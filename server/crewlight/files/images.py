@@ -5,7 +5,7 @@ from math import ceil
 from typing import BinaryIO
 
 import pillow_heif
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from crewlight.files.errors import DamagedFileError, TooManyPixelsError
 from crewlight.files.store import FileVariant
@@ -26,6 +26,14 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
     return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
 
 
+def _apply_orientation(image: Image.Image) -> None:
+    exif = image.getexif()
+    # exif_transpose serializes the other tags again, and raises if one has the wrong data type.
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def _decode_image(content: BinaryIO) -> Image.Image:
     content.seek(0)
     try:
@@ -35,7 +43,7 @@ def _decode_image(content: BinaryIO) -> Image.Image:
         # A JPEG decodes faster, and in less memory, directly at a reduced scale.
         scale = MAX_EDGE_PIXELS[FileVariant.PREVIEW] / max(image.size)
         image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
-        ImageOps.exif_transpose(image, in_place=True)
+        _apply_orientation(image)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS) from error
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:

@@ -37,6 +37,19 @@ async def test_rotated_photo_is_served_upright(user, image_format):
     assert image.size == (40, 60)
 
 
+async def test_rotated_photo_with_mistyped_exif_tag_is_served_upright(user):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Software: "Editor"})
+    # Pillow refuses to write text under a numeric tag, so the tag id is replaced afterwards.
+    mistyped_exif = exif.tobytes().replace(
+        ExifTags.Base.Software.to_bytes(2), ExifTags.Base.ResolutionUnit.to_bytes(2)
+    )
+
+    image = await fetch_served_image(user, encode_image(exif=mistyped_exif))
+
+    assert image.size == (40, 60)
+
+
 async def test_photo_is_served_without_gps_data(user):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (48.0, 23.0, 0.0)}
