@@ -72,6 +72,7 @@ async def test_invalid_profile_value_is_reported_under_its_field(
         ("06\u202f39\u202f98\u202f12\u202f34", "+33639981234"),
         ("0639981234", "+33639981234"),
         ("+33 6 39 98 12 34", "+33639981234"),
+        ("+33 (0)6 39 98 12 34", "+33639981234"),
         ("0033 6 39 98 12 34", "+33639981234"),
         ("\u202d+33 6 39 98 12 34\u202c", "+33639981234"),
         ("\u2068+33639981234\u2069", "+33639981234"),
@@ -89,6 +90,25 @@ async def test_national_phone_takes_country_of_region(user):
     response = await put_profile(user, phone="07700 900123", region="GB")
 
     assert response.json()["phone"] == "+447700900123"
+
+
+@pytest.mark.parametrize(
+    ("region", "typed_phone", "expected_phone"),
+    [
+        ("FR-974", "06 12 34 56 78", "+33612345678"),
+        ("FR-974", "0692 12 34 56", "+262692123456"),
+        ("FR-IDF", "0692 12 34 56", "+262692123456"),
+        ("FR-IDF", "0596 30 12 34", "+596596301234"),
+        ("FR-972", "0690 00 12 34", "+590690001234"),
+        (None, "0694 20 12 34", "+594694201234"),
+    ],
+)
+async def test_french_national_phone_takes_country_code_of_its_prefix(
+    user, region, typed_phone, expected_phone
+):
+    response = await put_profile(user, phone=typed_phone, region=region)
+
+    assert response.json()["phone"] == expected_phone
 
 
 @pytest.mark.parametrize("phone", ["06", "voir avec mon agent"])
