@@ -30,7 +30,8 @@ async def _lock_open_day(
 
 
 def _build_change_message(call: MemberCall) -> CallMessage:
-    return CallMessage(call.slot, call.known_slot if call.known_slot != call.slot else None)
+    slots = (call.history.confirmed_slot, call.history.sent_slot)
+    return CallMessage(call.slot, call.find_other_slot(*slots))
 
 
 async def send_call(

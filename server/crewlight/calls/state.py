@@ -41,24 +41,28 @@ class CallState:
 
     @property
     def known_slot(self) -> CallSlot | None:
-        """The slot last sent, or else one that the member confirmed before any send."""
-        return self.history.sent_slot or self.history.confirmed_slot
+        """The slot last confirmed or sent. A send clears the confirmation of any other slot."""
+        return self.history.confirmed_slot or self.history.sent_slot
 
     @property
     def is_unsent(self) -> bool:
-        if self.slot is None:
-            return self.known_slot is not None
-        return self.history.sent_slot != self.slot
+        return self.slot != self.history.sent_slot or self.slot != self.known_slot
 
     @property
     def previous_slot(self) -> CallSlot | None:
         """The most recent other slot that the member confirmed or was sent."""
-        slots = (self.history.confirmed_slot, self.history.sent_slot, self.history.replaced_slot)
-        return next((slot for slot in slots if slot and slot != self.slot), None)
+        history = self.history
+        return self.find_other_slot(
+            history.confirmed_slot, history.sent_slot, history.replaced_slot
+        )
 
     @property
     def is_awaiting_confirmation(self) -> bool:
         return self.slot is not None and not self.is_unsent and not self.is_confirmed
+
+    def find_other_slot(self, *slots: CallSlot | None) -> CallSlot | None:
+        """Return the first of `slots` that is set and differs from the live call."""
+        return next((slot for slot in slots if slot and slot != self.slot), None)
 
 
 @dataclass(frozen=True)

@@ -111,6 +111,19 @@ async def test_reverted_edit_sends_nothing(owner, shoot, member_call):
     assert (await send_call(owner, shoot))["recipient_count"] == 0
 
 
+async def test_reverted_edit_is_sent_to_member_who_confirmed_it(owner, shoot, member, member_call):
+    await send_call(owner, shoot)
+    entry = await update_entry(owner, member_call, call_time="09:00")
+    await confirm_call(member, shoot)
+    await update_entry(owner, entry, call_time="07:00")
+
+    await send_call(owner, shoot)
+
+    [notification, _] = await list_call_notifications(member)
+    assert notification["title"] == "Call changed for Wed 8 Mar: 07:00"
+    assert notification["body"].endswith("Was 09:00")
+
+
 async def test_cancellation_is_sent_once(owner, shoot, member, member_call, read_mails):
     await send_call(owner, shoot)
     await owner.delete(f"/schedule-entries/{member_call['id']}")
