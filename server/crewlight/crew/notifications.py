@@ -31,15 +31,19 @@ OWNER_BODY = LocalizedText(en="{role} · {shoot}", fr="{role} · {shoot}")
 
 
 async def notify_member(
-    session: AsyncSession, shoot: Shoot, membership: Membership, title: LocalizedText
+    session: AsyncSession,
+    shoot: Shoot,
+    membership: Membership,
+    title: LocalizedText,
+    target_path: str | None = None,
 ) -> None:
-    """Tell a member what the owner did to their `membership`."""
+    """Notify a member of a change to `membership`. `target_path` defaults to the Crew tab."""
     content = NotificationContent(
         type=NotificationType.SHOOT,
         title=title.format(role=get_role_label(membership.role)),
         body=LocalizedText(en=shoot.title, fr=shoot.title),
         target_id=shoot.id,
-        target_path=build_shoot_path(shoot.id, "crew"),
+        target_path=target_path or build_shoot_path(shoot.id, "crew"),
     )
     await notify_users(session, [membership.user_id], content)
 
@@ -47,7 +51,7 @@ async def notify_member(
 async def notify_owner(
     session: AsyncSession, shoot: Shoot, role: str, title: LocalizedText, user: User | None = None
 ) -> None:
-    """Tell the owner that a member in `role` joined or left. Pass `user` if `title` names them."""
+    """Notify the owner that a member joined or left. Pass `user` if `title` names them."""
     content = NotificationContent(
         type=NotificationType.SHOOT,
         title=title.format(name=user.display_name) if user else title,

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import ApplicationStatus
 from crewlight.applications.service import release_positions
+from crewlight.core.links import MY_SHOOTS_PATH
 from crewlight.crew.errors import OwnerMembershipError
 from crewlight.crew.notifications import LEFT_TITLE, REMOVED_TITLE, notify_member, notify_owner
 from crewlight.crew.service import record_removal, require_membership
@@ -40,6 +41,6 @@ async def remove_member(
     """Remove `member_id`, who is not `owner_id`, and bar them from the existing invites."""
     shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
     membership = await require_membership(session, shoot_id, member_id)
-    await notify_member(session, shoot, membership, REMOVED_TITLE)
+    await notify_member(session, shoot, membership, REMOVED_TITLE, MY_SHOOTS_PATH)
     await record_removal(session, shoot_id, member_id)
     await end_membership(session, shoot, member_id, ApplicationStatus.REJECTED)

@@ -53,6 +53,13 @@ async def test_removed_member_is_notified(owner, shoot, member):
     assert notification["title"] == "You were removed from the crew"
 
 
+async def test_removal_notification_opens_my_shoots(owner, shoot, member):
+    await delete_member(owner, shoot, member)
+
+    [notification] = await list_notifications(member, "shoot")
+    assert notification["target_path"] == "/my-shoots"
+
+
 async def test_owner_is_notified_when_member_leaves(owner, shoot, member):
     await delete_member(member, shoot, member)
 
