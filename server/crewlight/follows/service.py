@@ -32,10 +32,3 @@ async def unfollow_user(session: AsyncSession, follower_id: UUID, followee_id: U
     await session.execute(
         delete(Follow).filter_by(follower_id=follower_id, followee_id=followee_id)
     )
-
-
-async def delete_follows_between(
-    session: AsyncSession, first_user_id: UUID, second_user_id: UUID
-) -> None:
-    await unfollow_user(session, first_user_id, second_user_id)
-    await unfollow_user(session, second_user_id, first_user_id)

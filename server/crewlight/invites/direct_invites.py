@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import case, exists, select
+from sqlalchemy import case, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.errors import TooManyAttemptsError
@@ -81,3 +81,9 @@ async def send_direct_invite(
     await _enforce_rate_limits(session, owner_id, invitee_id)
     invite = await replace_invite(session, shoot, owner_id, invitee_id)
     await notify_invitee(session, shoot, invite, invitee_id)
+
+
+async def revoke_direct_invites(session: AsyncSession, owner_id: UUID, invitee_id: UUID) -> None:
+    await session.execute(
+        update(Invite).filter_by(created_by=owner_id, invitee_id=invitee_id).values(is_revoked=True)
+    )

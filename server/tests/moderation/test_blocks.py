@@ -5,6 +5,7 @@ import pytest
 from tests.support.notifications import list_notifications
 from tests.support.positions import (
     create_application,
+    create_position,
     list_my_applications,
     list_received_applications,
 )
@@ -144,6 +145,26 @@ async def test_block_deletes_application_notification(user, owner, position, cre
     await create_block()
 
     assert await list_notifications(owner, "application") == []
+
+
+async def test_block_deletes_match_alert(user, owner, shoot, create_block):
+    await user.put("/users/me/match-prefs", json={"trades": ["gaffer"], "regions": ["FR-BRE"]})
+    await create_position(owner, shoot)
+    assert await list_notifications(user, "match")
+
+    await create_block()
+
+    assert await list_notifications(user, "match") == []
+
+
+async def test_unblocked_user_can_be_invited_again(user, owner, shoot):
+    await owner.post(f"/users/{user.id}/invites", json={"shoot_id": shoot["id"]})
+    await block_user(user, owner)
+    await user.delete(f"/users/{owner.id}/block")
+
+    await owner.post(f"/users/{user.id}/invites", json={"shoot_id": shoot["id"]})
+
+    assert len(await list_notifications(user, "invite")) == 1
 
 
 async def test_block_keeps_schedule_of_shared_shoot(app, user, owner, shoot, create_block):
