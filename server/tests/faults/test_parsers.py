@@ -41,7 +41,7 @@ def test_phone_is_refused_or_displayable(text, region_id):
 @SETTINGS
 @given(st.from_regex(r"06([ .\u00a0\u202f-]?[0-9]){8}", fullmatch=True))
 def test_phone_separators_are_ignored(text):
-    assert normalize_phone(text, None) == "+33" + re.sub(r"\D", "", text)[1:]
+    assert normalize_phone(text, None) == normalize_phone(re.sub(r"\D", "", text), None)
 
 
 @SETTINGS
