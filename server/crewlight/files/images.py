@@ -46,7 +46,7 @@ def _decode_image(content: BinaryIO) -> Image.Image:
         _apply_orientation(image)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS) from error
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
+    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, IndexError) as error:
         raise DamagedFileError from error
     return image
 

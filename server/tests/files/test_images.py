@@ -1,4 +1,5 @@
 from io import BytesIO
+from struct import pack
 
 import pytest
 from PIL import ExifTags, Image
@@ -48,6 +49,17 @@ async def test_rotated_photo_with_mistyped_exif_tag_is_served_upright(user):
     image = await fetch_served_image(user, encode_image(exif=mistyped_exif))
 
     assert image.size == (40, 60)
+
+
+async def test_orientation_tag_without_value_is_reported_as_damage(user):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    # An IFD entry starts with its tag id, data type and value count.
+    entry, empty_entry = (pack(">HHL", ExifTags.Base.Orientation, 3, count) for count in (1, 0))
+
+    response = await post_file(user, encode_image(exif=exif.tobytes().replace(entry, empty_entry)))
+
+    assert response.json()["code"] == "file_damaged"
 
 
 async def test_photo_is_served_without_gps_data(user):
