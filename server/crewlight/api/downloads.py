@@ -1,8 +1,10 @@
 from urllib.parse import quote
 
+from fastapi import Response
 from fastapi.responses import StreamingResponse
 from sqlalchemy.ext.asyncio import async_object_session
 
+from crewlight.core.exports import ExportedFile
 from crewlight.files.inspection import JPEG_MIME
 from crewlight.files.models import StoredFile
 from crewlight.files.names import normalize_file_name
@@ -21,6 +23,10 @@ def build_download_headers(file_name: str | None = None) -> dict[str, str]:
         encoded_name = quote(normalize_file_name(file_name), safe="")
         headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{encoded_name}"
     return headers
+
+
+def build_export_response(file: ExportedFile) -> Response:
+    return Response(file.content, media_type=file.mime, headers=build_download_headers(file.name))
 
 
 async def stream_file(

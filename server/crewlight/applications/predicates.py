@@ -3,8 +3,7 @@
 from sqlalchemy import ColumnElement
 
 from crewlight.applications.models import Application, ApplicationStatus
-from crewlight.follows.predicates import is_visible_to
-from crewlight.moderation.predicates import UserReference
+from crewlight.moderation.predicates import UserReference, is_visible_to
 from crewlight.positions.models import Position, PositionStatus
 from crewlight.shoots.models import Shoot
 from crewlight.shoots.predicates import is_public

@@ -54,3 +54,11 @@ class ConflictError(ApiError):
         en="Something changed in the meantime. Refresh and try again.",
         fr="Quelque chose a changé entre-temps. Actualisez et réessayez.",
     )
+
+
+class DateOutOfRangeError(ApiError):
+    code = "date_out_of_range"
+    message = LocalizedText(
+        en="Choose a date between {min_year} and {max_year}.",
+        fr="Choisissez une date entre {min_year} et {max_year}.",
+    )

@@ -5,20 +5,11 @@ from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict
 
-from crewlight.core.errors import ApiError
-from crewlight.core.i18n import LocalizedText
+from crewlight.core.errors import DateOutOfRangeError
 from crewlight.core.text import normalize_multiline_text, normalize_single_line_text
 
 MIN_YEAR = 1900
 MAX_YEAR = 2100
-
-
-class DateOutOfRangeError(ApiError):
-    code = "date_out_of_range"
-    message = LocalizedText(
-        en="Choose a date between {min_year} and {max_year}.",
-        fr="Choisissez une date entre {min_year} et {max_year}.",
-    )
 
 
 class Schema(BaseModel):

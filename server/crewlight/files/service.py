@@ -116,3 +116,9 @@ async def delete_files(session: AsyncSession, condition: ColumnElement[bool]) ->
     file_ids = await session.scalars(delete(StoredFile).where(condition).returning(StoredFile.id))
     for file_id in file_ids:
         enqueue_message(session, FileDeletion(file_id=file_id))
+
+
+async def delete_unused_image(session: AsyncSession, file_id: UUID) -> None:
+    """Delete a detached image at once, unless another row still references it."""
+    await session.flush()
+    await delete_files(session, (StoredFile.id == file_id) & is_unreferenced())

@@ -1,20 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from crewlight.core.queries import require_scalar
 from crewlight.follows.errors import SelfFollowError
 from crewlight.follows.models import Follow
-from crewlight.follows.predicates import is_visible_to
-from crewlight.users.errors import UserNotFoundError
-from crewlight.users.models import User
-
-
-async def require_visible_user(session: AsyncSession, user_id: UUID, viewer_id: UUID) -> User:
-    statement = select(User).where(User.id == user_id, is_visible_to(viewer_id, User.id))
-    return await require_scalar(session, statement, UserNotFoundError)
+from crewlight.moderation.queries import require_visible_user
 
 
 async def follow_user(session: AsyncSession, follower_id: UUID, followee_id: UUID) -> None:

@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewlight.auth.errors import TooManyAttemptsError
 from crewlight.auth.throttling import RateLimit, record_attempt
 from crewlight.core.pagination import Page, PageParams, fetch_page
-from crewlight.follows.service import require_visible_user
 from crewlight.invites.errors import DirectInviteLimitError, InviteeIsMemberError
 from crewlight.invites.links import replace_invite
 from crewlight.invites.models import Invite
 from crewlight.invites.notifications import notify_invitee
 from crewlight.invites.predicates import is_pending_direct_invite
 from crewlight.invites.schemas import InvitableShoot, InviteeStatus
+from crewlight.moderation.queries import require_visible_user
 from crewlight.shoots.memberships import find_membership
 from crewlight.shoots.models import ACTIVE_STATUSES, Shoot
 from crewlight.shoots.permissions import require_owner

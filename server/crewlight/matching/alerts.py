@@ -1,18 +1,15 @@
-from decimal import Decimal
-
-from babel import Locale
-from babel.numbers import format_currency
 from sqlalchemy import literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.catalog.service import TRADES
-from crewlight.core.i18n import Language, LocalizedText, build_localized_text
+from crewlight.core.i18n import LocalizedText
 from crewlight.core.links import build_listing_path
 from crewlight.matching.models import MatchAlert, MatchPrefs
 from crewlight.moderation.predicates import has_no_block
 from crewlight.notifications.delivery import NotificationContent, notify_users
 from crewlight.notifications.models import NotificationType
+from crewlight.positions.descriptions import describe_day_rate
 from crewlight.positions.models import Position, PositionKind
 from crewlight.shoots.memberships import select_member_ids
 from crewlight.shoots.models import Shoot
@@ -24,25 +21,6 @@ TITLES = {
     ),
 }
 BODY = LocalizedText(en="{shoot} · {city} · {rate}", fr="{shoot} · {city} · {rate}")
-
-
-def _format_money(amount: Decimal, currency: str, language: Language) -> str:
-    pattern = Locale(language).currency_formats["standard"].pattern
-    if amount % 1 == 0:
-        pattern = pattern.replace(".00", "")
-    return format_currency(amount, currency, pattern, locale=language, currency_digits=False)
-
-
-def describe_day_rate(position: Position) -> LocalizedText:
-    day_rate = position.day_rate
-    if day_rate is None:
-        return LocalizedText(en="Rate on request", fr="Tarif sur demande")
-    if day_rate == 0:
-        return LocalizedText(en="Unpaid", fr="Non rémunéré")
-    amount = build_localized_text(
-        lambda language: _format_money(day_rate, position.currency, language)
-    )
-    return LocalizedText(en="{amount} per day", fr="{amount} par jour").format(amount=amount)
 
 
 async def send_match_alerts(session: AsyncSession, shoot: Shoot, position: Position) -> None:

@@ -22,3 +22,10 @@ def has_no_block(first_user: UserReference, second_user: UserReference) -> Colum
     return ~exists().where(
         Block.blocker_id == first_user, Block.blocked_id == second_user
     ) & ~exists().where(Block.blocker_id == second_user, Block.blocked_id == first_user)
+
+
+def is_visible_to(
+    viewer_id: UserReference, user_id: SQLColumnExpression[UUID]
+) -> ColumnElement[bool]:
+    """Build a predicate: the user is not suspended, and no block separates them from the viewer."""
+    return ~is_suspended(user_id) & has_no_block(viewer_id, user_id)

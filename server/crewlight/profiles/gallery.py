@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewlight.core.errors import NotFoundError
 from crewlight.core.idempotency import is_retried_create
 from crewlight.files.models import FilePurpose
-from crewlight.files.service import require_own_file
+from crewlight.files.service import delete_unused_image, require_own_file
 from crewlight.profiles.errors import PhotoLimitError
 from crewlight.profiles.models import GalleryPhoto
 from crewlight.profiles.schemas import MAX_PHOTOS_PER_USER, GalleryPhotoCreate, GalleryPhotoUpdate
-from crewlight.users.service import delete_unused_image, lock_user
+from crewlight.users.service import lock_user
 
 
 async def list_photos(session: AsyncSession, user_id: UUID) -> list[GalleryPhoto]:

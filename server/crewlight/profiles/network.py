@@ -13,8 +13,9 @@ from crewlight.cv.expressions import count_wrapped_shoots, has_worked_with
 from crewlight.files.schemas import build_file_url
 from crewlight.files.store import FileVariant
 from crewlight.follows.models import Follow
-from crewlight.follows.predicates import is_followed_by, is_visible_to
-from crewlight.follows.service import require_visible_user
+from crewlight.follows.predicates import is_followed_by
+from crewlight.moderation.predicates import is_visible_to
+from crewlight.moderation.queries import require_visible_user
 from crewlight.profiles.models import GalleryPhoto
 from crewlight.profiles.projects import count_projects
 from crewlight.profiles.schemas import NetworkScope, NetworkUser, UserSearchParams

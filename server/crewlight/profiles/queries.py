@@ -8,8 +8,9 @@ from crewlight.core.i18n import Language
 from crewlight.cv.expressions import has_worked_with
 from crewlight.cv.queries import list_cv_entries
 from crewlight.follows.models import Follow
-from crewlight.follows.predicates import is_followed_by, is_visible_to
-from crewlight.follows.service import require_visible_user
+from crewlight.follows.predicates import is_followed_by
+from crewlight.moderation.predicates import is_visible_to
+from crewlight.moderation.queries import require_visible_user
 from crewlight.profiles.gallery import list_photos
 from crewlight.profiles.projects import list_projects
 from crewlight.profiles.schemas import ManualProjectDetail, OwnProfile, Profile, build_photo_detail

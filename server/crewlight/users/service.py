@@ -5,9 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewlight.catalog.service import REGIONS, TRADES
 from crewlight.core.schemas import apply_changes
 from crewlight.core.search import build_search_vector, normalize_search_text
-from crewlight.files.models import FilePurpose, StoredFile
-from crewlight.files.references import is_unreferenced
-from crewlight.files.service import delete_files, require_own_file
+from crewlight.files.models import FilePurpose
+from crewlight.files.service import delete_unused_image, require_own_file
 from crewlight.users.errors import UserNotFoundError
 from crewlight.users.models import User
 from crewlight.users.phones import normalize_phone
@@ -45,12 +44,6 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     if user is None:
         raise UserNotFoundError
     return user
-
-
-async def delete_unused_image(session: AsyncSession, file_id: UUID) -> None:
-    """Delete a detached image at once, unless another row still references it."""
-    await session.flush()
-    await delete_files(session, (StoredFile.id == file_id) & is_unreferenced())
 
 
 async def update_user(session: AsyncSession, user_id: UUID, changes: ProfileUpdate) -> None:

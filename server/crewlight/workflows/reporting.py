@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.documents.queries import require_document
-from crewlight.follows.service import require_visible_user
 from crewlight.listings.queries import get_listing_detail
 from crewlight.moderation.models import ReportTargetType
+from crewlight.moderation.queries import require_visible_user
 from crewlight.moderation.reports import ReportTarget, save_report
 from crewlight.moderation.schemas import ReportCreate
 from crewlight.shoots.models import Shoot

@@ -3,8 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from crewlight.api.dependencies import AppFileStore, CurrentUserId, DatabaseSession, RequestLanguage
-from crewlight.api.downloads import BINARY_RESPONSES
-from crewlight.api.exports import build_export_response
+from crewlight.api.downloads import BINARY_RESPONSES, build_export_response
 from crewlight.call_sheets import service
 from crewlight.call_sheets.schemas import CallSheetCreate
 from crewlight.core.schemas import CalendarDate

@@ -4,8 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Request, Response
 
 from crewlight.api.dependencies import CurrentUserId, DatabaseSession, RequestLanguage
-from crewlight.api.downloads import BINARY_RESPONSES
-from crewlight.api.exports import build_export_response
+from crewlight.api.downloads import BINARY_RESPONSES, build_export_response
 from crewlight.api.pages import PageContent, render_page
 from crewlight.core.errors import ApiError
 from crewlight.core.pagination import Page, PageParams

@@ -2,7 +2,7 @@ from decimal import Decimal
 
 import pytest
 
-from crewlight.matching.alerts import describe_day_rate
+from crewlight.positions.descriptions import describe_day_rate
 from crewlight.positions.models import Position
 
 
