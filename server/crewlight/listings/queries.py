@@ -92,3 +92,20 @@ async def get_listing_detail(
         overlapping_shoot_title=overlapping_title,
         share_url=get_settings().public_url + build_listing_path(position.id),
     )
+
+
+async def find_public_listing(
+    session: AsyncSession, path_segment: str
+) -> tuple[Position, Shoot, bool] | None:
+    """Return a position, its shoot and whether it is listed now, for a signed-out visitor."""
+    try:
+        position_id = UUID(path_segment)
+    except ValueError:
+        # A messenger can truncate a link.
+        return None
+    result = await session.execute(
+        select(Position, Shoot, is_listed())
+        .join_from(Position, Shoot)
+        .where(Position.id == position_id, has_public_listing())
+    )
+    return result.one_or_none()

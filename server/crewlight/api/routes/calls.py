@@ -4,14 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from crewlight.api.dependencies import CurrentUserId, DatabaseSession, RequestLanguage
-from crewlight.api.routes import call_pages
 from crewlight.calls import confirmation, queries, roster, sending
 from crewlight.calls.schemas import CallConfirmation, CallDay, CallDelivery, CallRoster, OwnCall
 from crewlight.core.pagination import Page, PageParams
 from crewlight.core.schemas import CalendarDate
 
 router = APIRouter(tags=["calls"])
-router.include_router(call_pages.router)
 
 
 @router.get("/calls")

@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Query
 
 from crewlight.api.dependencies import CurrentUserId, DatabaseSession
-from crewlight.api.routes import invite_pages
 from crewlight.core.pagination import Page, PageParams
 from crewlight.invites import direct_invites, joining, links
 from crewlight.invites.schemas import (
@@ -18,7 +17,6 @@ from crewlight.shoots.queries import get_shoot_detail
 from crewlight.shoots.schemas import ShootDetail
 
 router = APIRouter(tags=["invites"])
-router.include_router(invite_pages.router)
 
 
 @router.get("/shoots/{shoot_id}/invite")
