@@ -68,7 +68,8 @@ async def handle_http_error(request: Request, error: HTTPException) -> JSONRespo
 
 async def handle_database_error(request: Request, error: exc.SQLAlchemyError) -> JSONResponse:
     # The driver's message can quote row values, so only the exception class is logged.
-    logger.warning("%s request failed with %s", request.method, type(error.__cause__).__name__)
+    error_name = type(error.__cause__ or error).__name__
+    logger.warning("%s request failed with %s", request.method, error_name)
     if isinstance(error, exc.IntegrityError):
         return await handle_api_error(request, ConflictError())
     if isinstance(error, exc.DataError):

@@ -83,6 +83,7 @@ class BrandedPdf(FPDF):
             return text
         text_width = column_width - 2 * CELL_PADDING
         with self.use_font_face(style):
+            # The return type of multi_cell is a union over every value of `output`.
             lines = cast(
                 list[str],
                 self.multi_cell(

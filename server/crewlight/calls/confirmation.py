@@ -24,7 +24,7 @@ from crewlight.shoots.permissions import lock_shoot, require_member
 async def _store_confirmation(session: AsyncSession, day: DayState, call: MemberCall) -> MemberCall:
     await insert_missing_records(session, day.date, [call])
     await update_records(session, day.date, [call], confirmed_slot=call.slot)
-    # Not a room event: every member would refetch once for each colleague who confirms.
+    # Not a room event: every member would refetch once for each confirmation.
     viewer_ids = await session.scalars(
         select_member_ids(day.shoot.id).where(
             Membership.is_editor

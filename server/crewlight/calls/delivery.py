@@ -15,9 +15,8 @@ from crewlight.calls.slots import compute_slot_digest
 from crewlight.calls.state import DayState, MemberCall
 from crewlight.core.events import EventType, publish_shoot_event
 from crewlight.core.i18n import LocalizedText, build_localized_text
-from crewlight.core.links import build_shoot_path
+from crewlight.core.links import build_public_url, build_shoot_path
 from crewlight.core.outbox import Mail, MailButton, enqueue_message
-from crewlight.core.settings import get_settings
 from crewlight.notifications.delivery import (
     NotificationContent,
     build_app_button,
@@ -78,7 +77,7 @@ def _build_mail(day: DayState, message: CallMessage, account: Account, token: st
         path = CALL_PAGE_PATH.format(token=token, slot_digest=compute_slot_digest(message.slot))
         mail.highlight = format_slot_time(message.slot)
         mail.button = MailButton(
-            label=CONFIRM_LABEL.translate(account.language), url=get_settings().public_url + path
+            label=CONFIRM_LABEL.translate(account.language), url=build_public_url(path)
         )
     else:
         mail.button = build_app_button(_build_day_path(day), account.language)

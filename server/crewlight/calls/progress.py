@@ -28,7 +28,7 @@ def _select_member_groups(
     """
     membership_ids = select(Membership.id).where(is_counted)
     entry_ids = func.array_agg(aggregate_order_by(ScheduleEntry.id, ScheduleEntry.id))
-    named = (
+    named_calls = (
         select(ScheduleEntryMember.membership_id, ScheduleEntry.date, entry_ids.label("entry_ids"))
         .join_from(ScheduleEntry, ScheduleEntryMember)
         .where(
@@ -45,14 +45,16 @@ def _select_member_groups(
     )
     record = aliased(CallRecord, records.subquery())
     group_columns = (
-        func.coalesce(named.c.date, record.date),
-        named.c.entry_ids,
+        func.coalesce(named_calls.c.date, record.date),
+        named_calls.c.entry_ids,
         *(getattr(record, name) for name in CallHistory._fields),
     )
-    is_same_call = (record.membership_id == named.c.membership_id) & (record.date == named.c.date)
+    is_same_call = (record.membership_id == named_calls.c.membership_id) & (
+        record.date == named_calls.c.date
+    )
     return (
         select(func.count(), *group_columns)
-        .join_from(named, record, is_same_call, full=True)
+        .join_from(named_calls, record, is_same_call, full=True)
         .group_by(*group_columns)
     )
 
@@ -62,11 +64,13 @@ async def count_crew_calls(
 ) -> dict[datetime.date, Counter[CallState]]:
     """Count the members in each state on each of `days`, which hold the calls of `membership`."""
     days_by_date = {day.date: day for day in days}
-    is_colleague = (Membership.shoot_id == membership.shoot_id) & (Membership.id != membership.id)
+    is_other_member = (Membership.shoot_id == membership.shoot_id) & (
+        Membership.id != membership.id
+    )
     call_counts = {day.date: Counter[CallState](day.calls) for day in days}
 
     groups = await session.execute(
-        _select_member_groups(membership.shoot_id, days_by_date, is_colleague)
+        _select_member_groups(membership.shoot_id, days_by_date, is_other_member)
     )
     for member_count, date, entry_ids, *history_values in groups:
         entries = days_by_date[date].entries
@@ -74,9 +78,9 @@ async def count_crew_calls(
         slot = build_slot(resolve_call(entries, named_entries))
         call_counts[date][CallState(slot, CallHistory(*history_values))] += member_count
 
-    crew_size = await count_rows(session, is_colleague) + 1
+    total_member_count = await count_rows(session, is_other_member) + 1
     for day in days:
-        ungrouped_count = crew_size - call_counts[day.date].total()
+        ungrouped_count = total_member_count - call_counts[day.date].total()
         # Counter addition drops a count that a concurrent departure made negative.
         call_counts[day.date] += Counter(
             {CallState(day.general_slot, CallHistory()): ungrouped_count}

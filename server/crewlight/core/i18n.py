@@ -52,5 +52,7 @@ def localize_date_range(start_date: date, end_date: date) -> LocalizedText:
 
 def negotiate_language(accept_language: str) -> Language:
     """Return the first supported language of an Accept-Language header, or English."""
-    preferred = [item.partition(";")[0].strip().lower() for item in accept_language.split(",")]
-    return Language(negotiate_locale(preferred, list(Language), sep="-") or Language.EN)
+    preferred_locales = [
+        item.partition(";")[0].strip().lower() for item in accept_language.split(",")
+    ]
+    return Language(negotiate_locale(preferred_locales, list(Language), sep="-") or Language.EN)

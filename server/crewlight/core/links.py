@@ -1,8 +1,10 @@
-"""Paths of app screens. They match lib/navigation/linking.ts and are stored in notifications."""
+"""Links. The paths of screens match lib/navigation/linking.ts and are stored in notifications."""
 
 from datetime import date
 from typing import Literal
 from uuid import UUID
+
+from crewlight.core.settings import get_settings
 
 ShootTab = Literal["overview", "positions", "crew", "schedule", "documents"]
 
@@ -21,3 +23,7 @@ def build_listing_path(position_id: UUID) -> str:
 
 def build_invite_path(token: str) -> str:
     return f"/invite/{token}"
+
+
+def build_public_url(path: str) -> str:
+    return get_settings().public_url + path

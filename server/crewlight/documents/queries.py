@@ -4,8 +4,8 @@ from sqlalchemy import Select, exists, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from crewlight.core.links import build_public_url
 from crewlight.core.pagination import Page, PageParams, fetch_page
-from crewlight.core.settings import get_settings
 from crewlight.documents.errors import DocumentNotFoundError
 from crewlight.documents.models import Document
 from crewlight.documents.schemas import RevisionStatus, ShootDocument
@@ -16,11 +16,12 @@ from crewlight.users.models import User
 
 
 def _select_documents() -> Select[Document, StoredFile, str, bool]:
-    newer = aliased(Document)
+    newer_document = aliased(Document)
     is_replaced = exists().where(
-        newer.shoot_id == Document.shoot_id,
-        newer.shoot_date == Document.shoot_date,
-        tuple_(newer.created_at, newer.id) > tuple_(Document.created_at, Document.id),
+        newer_document.shoot_id == Document.shoot_id,
+        newer_document.shoot_date == Document.shoot_date,
+        tuple_(newer_document.created_at, newer_document.id)
+        > tuple_(Document.created_at, Document.id),
     )
     return (
         select(Document, StoredFile, User.display_name, is_replaced)
@@ -32,7 +33,7 @@ def _select_documents() -> Select[Document, StoredFile, str, bool]:
 def _build_document(
     document: Document, file: StoredFile, uploader_name: str | None, is_replaced: bool
 ) -> ShootDocument:
-    base_url = f"{get_settings().public_url}/documents/{document.id}"
+    base_url = build_public_url(f"/documents/{document.id}")
     revision_status = RevisionStatus.REPLACED if is_replaced else RevisionStatus.CURRENT
     return ShootDocument(
         id=document.id,
@@ -52,8 +53,8 @@ def _build_document(
     )
 
 
-async def load_document(session: AsyncSession, document_id: UUID) -> ShootDocument:
-    """Load an existing document. The caller has checked access."""
+async def get_document(session: AsyncSession, document_id: UUID) -> ShootDocument:
+    """Return an existing document. The caller has checked access."""
     result = await session.execute(_select_documents().where(Document.id == document_id))
     return _build_document(*result.one())
 

@@ -9,7 +9,7 @@ from crewlight.core.queries import enforce_row_limit
 from crewlight.documents.errors import DocumentLimitError, UploaderRequiredError
 from crewlight.documents.models import Document, DocumentCategory
 from crewlight.documents.notifications import notify_crew
-from crewlight.documents.queries import load_document, require_document
+from crewlight.documents.queries import get_document, require_document
 from crewlight.documents.schemas import DocumentCreate, ShootDocument
 from crewlight.files.errors import UploadNotFoundError
 from crewlight.files.models import FilePurpose, StoredFile
@@ -39,7 +39,7 @@ async def create_document(
 ) -> ShootDocument:
     shoot = await require_editor(session, values.shoot_id, user_id, for_update=True)
     if retried_id := await _find_retried_document_id(session, user_id, values):
-        return await load_document(session, retried_id)
+        return await get_document(session, retried_id)
     await require_own_file(session, values.file_id, user_id, FilePurpose.DOCUMENT)
     await enforce_row_limit(
         session, Document.shoot_id == shoot.id, MAX_DOCUMENTS_PER_SHOOT, DocumentLimitError
@@ -49,7 +49,7 @@ async def create_document(
     if row.category is not DocumentCategory.CALL_SHEET:
         row.shoot_date = None
     session.add(row)
-    document = await load_document(session, row.id)
+    document = await get_document(session, row.id)
     await publish_shoot_event(session, EventType.DOCUMENT_ADDED, shoot.id)
     await notify_crew(session, shoot, document)
     return document

@@ -52,7 +52,7 @@ async def store_file(
         raise EmptyFileError
     if size_bytes > MAX_FILE_BYTES:
         raise FileTooLargeError(max_megabytes=MAX_FILE_MEGABYTES)
-    inspected = await run_cpu_bound(inspect_file, content, size_bytes, purpose)
+    inspected_file = await run_cpu_bound(inspect_file, content, size_bytes, purpose)
     await _check_upload_quota(session, uploader_id, size_bytes)
 
     # The store is not transactional. This deletion removes the bytes unless the transaction that
@@ -62,7 +62,7 @@ async def store_file(
     pending_deletion.next_attempt_at = get_current_time() + INCOMPLETE_UPLOAD_LIFETIME
     await session.commit()
 
-    for variant, variant_content in inspected.variants.items():
+    for variant, variant_content in inspected_file.variants.items():
         await file_store.write_variant(file_id, variant, variant_content)
     is_document = purpose is FilePurpose.DOCUMENT
     if is_document:
@@ -74,13 +74,13 @@ async def store_file(
             id=file_id,
             uploader_id=uploader_id,
             purpose=purpose,
-            mime=inspected.mime,
+            mime=inspected_file.mime,
             size_bytes=size_bytes,
-            has_preview=bool(inspected.variants),
+            has_preview=bool(inspected_file.variants),
         )
     )
     url = build_file_url(file_id, FileVariant.ORIGINAL if is_document else FileVariant.PREVIEW)
-    return UploadedFile(id=file_id, url=url, mime=inspected.mime, size_bytes=size_bytes)
+    return UploadedFile(id=file_id, url=url, mime=inspected_file.mime, size_bytes=size_bytes)
 
 
 async def require_own_file(

@@ -18,7 +18,7 @@ from crewlight.invites.schemas import InvitableShoot, InviteeStatus
 from crewlight.moderation.queries import require_visible_user
 from crewlight.shoots.memberships import find_membership
 from crewlight.shoots.models import ACTIVE_STATUSES, Shoot
-from crewlight.shoots.permissions import require_owner
+from crewlight.shoots.permissions import lock_active_shoot
 from crewlight.shoots.predicates import has_member
 from crewlight.shoots.schemas import build_shoot_summary
 
@@ -67,7 +67,7 @@ async def send_direct_invite(
     session: AsyncSession, shoot_id: UUID, owner_id: UUID, invitee_id: UUID
 ) -> None:
     """Notify and mail `invitee_id`, unless an invite to this shoot is still pending."""
-    shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
+    shoot = await lock_active_shoot(session, shoot_id, owner_id)
     invitee = await require_visible_user(session, invitee_id, owner_id)
     if await find_membership(session, shoot_id, invitee_id):
         raise InviteeIsMemberError(name=invitee.display_name)

@@ -11,17 +11,14 @@ from crewlight.invites.errors import InvalidInviteError
 from crewlight.invites.models import Invite
 from crewlight.invites.predicates import is_active_invite
 from crewlight.invites.schemas import InviteLink, build_invite_link
-from crewlight.shoots.errors import ShootWrappedError
-from crewlight.shoots.models import Shoot, ShootStatus
-from crewlight.shoots.permissions import require_owner
+from crewlight.shoots.models import Shoot
+from crewlight.shoots.permissions import lock_active_shoot, require_owner
 
 
 async def replace_invite(
     session: AsyncSession, shoot: Shoot, owner_id: UUID, invitee_id: UUID | None = None
 ) -> Invite:
     """Create an invite on the locked `shoot`, revoking the previous one for `invitee_id`."""
-    if shoot.status is ShootStatus.WRAPPED:
-        raise ShootWrappedError
     await session.execute(
         update(Invite)
         .where(Invite.shoot_id == shoot.id, Invite.invitee_id == invitee_id, ~Invite.is_revoked)
@@ -48,7 +45,7 @@ async def find_link(session: AsyncSession, shoot_id: UUID, owner_id: UUID) -> In
 
 
 async def get_or_create_link(session: AsyncSession, shoot_id: UUID, owner_id: UUID) -> InviteLink:
-    shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
+    shoot = await lock_active_shoot(session, shoot_id, owner_id)
     if active_link := await _find_active_link(session, shoot_id):
         return active_link
     invite = await replace_invite(session, shoot, owner_id)

@@ -5,9 +5,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from crewlight.core.links import build_invite_path
+from crewlight.core.links import build_invite_path, build_public_url
 from crewlight.core.schemas import BLANK_AS_NONE, Schema
-from crewlight.core.settings import get_settings
 from crewlight.crew.schemas import RoleInput
 from crewlight.invites.models import Invite
 from crewlight.shoots.schemas import ShootSummary
@@ -60,7 +59,7 @@ def build_invite_link(invite: Invite) -> InviteLink:
         id=invite.id,
         shoot_id=invite.shoot_id,
         token=invite.token,
-        url=get_settings().public_url + build_invite_path(invite.token),
+        url=build_public_url(build_invite_path(invite.token)),
         expires_at=invite.expires_at,
         use_count=invite.use_count,
     )

@@ -5,8 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.applications.models import Application
 from crewlight.applications.predicates import is_shoot_visible_to_applicant
-from crewlight.core.links import build_listing_path
-from crewlight.core.settings import get_settings
+from crewlight.core.links import build_listing_path, build_public_url
 from crewlight.cv.expressions import count_wrapped_shoots
 from crewlight.files.schemas import build_image_url, build_thumbnail_url
 from crewlight.listings.errors import ListingNotFoundError
@@ -90,7 +89,7 @@ async def get_listing_detail(
         is_owner=shoot.owner_id == user_id,
         application_status=application_status,
         overlapping_shoot_title=overlapping_title,
-        share_url=get_settings().public_url + build_listing_path(position.id),
+        share_url=build_public_url(build_listing_path(position.id)),
     )
 
 

@@ -14,8 +14,8 @@ from crewlight.auth.models import Account
 from crewlight.core.clock import get_current_time
 from crewlight.core.events import EventType, publish_user_event
 from crewlight.core.i18n import Language, LocalizedText
+from crewlight.core.links import build_public_url
 from crewlight.core.outbox import Mail, MailButton, PushBatch, enqueue_message
-from crewlight.core.settings import get_settings
 from crewlight.notifications.models import Notification, NotificationPrefs, NotificationType
 from crewlight.users.models import User
 
@@ -80,7 +80,7 @@ async def notify_users(
 
 
 def build_app_button(app_path: str, language: Language) -> MailButton:
-    url = f"{get_settings().public_url}/open?{urlencode({'path': app_path})}"
+    url = build_public_url(f"/open?{urlencode({'path': app_path})}")
     return MailButton(label=OPEN_APP_LABEL.translate(language), url=url)
 
 

@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.exports import ExportedFile
 from crewlight.core.i18n import Language
+from crewlight.core.links import build_public_url
 from crewlight.core.schemas import Schema
-from crewlight.core.settings import get_settings
 from crewlight.core.tokens import sign_token, verify_token
 from crewlight.schedule.calendar_export import export_calendar, require_member_calls
 from crewlight.schedule.errors import CalendarLinkExpiredError
@@ -32,7 +32,7 @@ async def create_calendar_link(
     await require_member_calls(session, shoot_id, user_id)
     claims = CalendarClaims(shoot_id=shoot_id, user_id=user_id, language=language)
     token = sign_token(TOKEN_AUDIENCE, LINK_LIFETIME, **claims.model_dump(mode="json"))
-    return CalendarLink(url=f"{get_settings().public_url}/calendars/{token}")
+    return CalendarLink(url=build_public_url(f"/calendars/{token}"))
 
 
 async def export_linked_calendar(session: AsyncSession, token: str) -> ExportedFile:

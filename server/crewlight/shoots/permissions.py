@@ -19,6 +19,7 @@ from crewlight.shoots.errors import (
     OwnerRequiredError,
     ShootArchivedError,
     ShootNotFoundError,
+    ShootWrappedError,
 )
 from crewlight.shoots.models import Membership, Shoot, ShootStatus
 from crewlight.shoots.predicates import has_public_page
@@ -112,3 +113,11 @@ async def require_owner(
     return await _require_role(
         session, shoot_id, user_id, {ViewerRole.OWNER}, OwnerRequiredError, for_update
     )
+
+
+async def lock_active_shoot(session: AsyncSession, shoot_id: UUID, owner_id: UUID) -> Shoot:
+    """Lock a draft or published shoot of `owner_id`, and refuse any other."""
+    shoot = await require_owner(session, shoot_id, owner_id, for_update=True)
+    if shoot.status is ShootStatus.WRAPPED:
+        raise ShootWrappedError
+    return shoot

@@ -16,24 +16,16 @@ from crewlight.positions.service import (
     set_position_status,
     update_position,
 )
-from crewlight.shoots.errors import ShootWrappedError
-from crewlight.shoots.models import Shoot, ShootStatus
-from crewlight.shoots.permissions import require_owner
+from crewlight.shoots.models import Shoot
+from crewlight.shoots.permissions import lock_active_shoot
 from crewlight.workflows.listing_sync import sync_listings
-
-
-async def _lock_active_shoot(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> Shoot:
-    shoot = await require_owner(session, shoot_id, user_id, for_update=True)
-    if shoot.status is ShootStatus.WRAPPED:
-        raise ShootWrappedError
-    return shoot
 
 
 async def _lock_position(
     session: AsyncSession, position_id: UUID, user_id: UUID
 ) -> tuple[Shoot, Position]:
     shoot_id = await get_position_shoot_id(session, position_id)
-    shoot = await _lock_active_shoot(session, shoot_id, user_id)
+    shoot = await lock_active_shoot(session, shoot_id, user_id)
     return shoot, await session.get_one(Position, position_id)
 
 
@@ -46,7 +38,7 @@ async def _propagate_position_change(
 
 
 async def add_position(session: AsyncSession, user_id: UUID, values: PositionCreate) -> None:
-    shoot = await _lock_active_shoot(session, values.shoot_id, user_id)
+    shoot = await lock_active_shoot(session, values.shoot_id, user_id)
     await create_position(session, shoot, values)
     await sync_listings(session, shoot)
 
@@ -71,7 +63,7 @@ async def change_position_status(
 
 async def hire_applicant(session: AsyncSession, application_id: UUID, user_id: UUID) -> Application:
     shoot_id = await get_application_shoot_id(session, application_id)
-    shoot = await _lock_active_shoot(session, shoot_id, user_id)
+    shoot = await lock_active_shoot(session, shoot_id, user_id)
     application = await accept_application(session, shoot, application_id)
     await sync_listings(session, shoot)
     return application

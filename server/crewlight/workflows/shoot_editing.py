@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.idempotency import is_retried_create
-from crewlight.shoots.errors import ShootEndedError, ShootWrappedError
+from crewlight.shoots.errors import ShootEndedError
 from crewlight.shoots.models import Shoot, ShootStatus
-from crewlight.shoots.permissions import require_owner
+from crewlight.shoots.permissions import lock_active_shoot, require_owner
 from crewlight.shoots.schemas import ShootCreate, ShootUpdate
 from crewlight.shoots.service import create_shoot, set_shoot_status, update_shoot
 from crewlight.workflows.listing_sync import sync_listings
@@ -28,9 +28,7 @@ async def edit_shoot(
 
 
 async def publish_shoot(session: AsyncSession, shoot_id: UUID, user_id: UUID) -> None:
-    shoot = await require_owner(session, shoot_id, user_id, for_update=True)
-    if shoot.status is ShootStatus.WRAPPED:
-        raise ShootWrappedError
+    shoot = await lock_active_shoot(session, shoot_id, user_id)
     if shoot.has_ended:
         raise ShootEndedError
     await set_shoot_status(session, shoot, ShootStatus.PUBLISHED)
