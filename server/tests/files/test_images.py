@@ -51,13 +51,15 @@ async def test_rotated_photo_with_mistyped_exif_tag_is_served_upright(user):
     assert image.size == (40, 60)
 
 
-async def test_orientation_tag_without_value_is_reported_as_damage(user):
+async def test_truncated_orientation_tag_is_reported_as_damage(user):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     # An IFD entry starts with its tag id, data type and value count.
-    entry, empty_entry = (pack(">HHL", ExifTags.Base.Orientation, 3, count) for count in (1, 0))
+    entry, truncated_entry = (pack(">HHL", ExifTags.Base.Orientation, 3, count) for count in (1, 9))
 
-    response = await post_file(user, encode_image(exif=exif.tobytes().replace(entry, empty_entry)))
+    response = await post_file(
+        user, encode_image(exif=exif.tobytes().replace(entry, truncated_entry))
+    )
 
     assert response.json()["code"] == "file_damaged"
 
