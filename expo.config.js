@@ -6,7 +6,9 @@ const APPLICATION_ID = 'app.crewlight.mobile';
 
 // Declared by the project template, NetInfo and notifee for features that the app does not use.
 const UNUSED_ANDROID_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
   'ACCESS_WIFI_STATE',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
   'RECEIVE_BOOT_COMPLETED',
@@ -29,7 +31,12 @@ exports.createExpoConfig = (assetDirectory = './assets') => ({
   userInterfaceStyle: 'automatic',
   icon: `${assetDirectory}/icon.png`,
   locales: { en: `${assetDirectory}/locales/en.json`, fr: `${assetDirectory}/locales/fr.json` },
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    // The share sheet's Save Image action requires NSPhotoLibraryAddUsageDescription.
+    infoPlist: { ...englishPermissions },
+  },
   android: {
     package: APPLICATION_ID,
     // A backup would copy the cached contact details of crews off the phone.
@@ -62,8 +69,12 @@ exports.createExpoConfig = (assetDirectory = './assets') => ({
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
       'expo-build-properties',
-      // notifee ships its Android library in a local Maven repository.
-      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+      {
+        // notifee ships its Android library in a local Maven repository.
+        android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] },
+        // Without the UIScene lifecycle, an app built with Xcode 27 crashes at launch on iOS 27.
+        ios: { enableSceneSupport: true },
+      },
     ],
   ],
 });

@@ -21,3 +21,20 @@ test('host of the API address is the link domain', () => {
   expect(ios.associatedDomains).toEqual(['applinks:api.example.com']);
   expect(android.intentFilters[0].data[0].host).toBe('api.example.com');
 });
+
+test('iOS project adopts the UIScene lifecycle', () => {
+  const { plugins } = loadConfigFile('@/app.config', 'https://api.example.com').default;
+
+  const [, buildProperties] = plugins.find(([name]) => name === 'expo-build-properties');
+  expect(buildProperties.ios.enableSceneSupport).toBe(true);
+});
+
+test.each(['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'])(
+  '%s is declared and translated',
+  (key) => {
+    const { ios } = loadConfigFile('@/app.config', 'https://api.example.com').default;
+
+    expect(ios.infoPlist).toHaveProperty(key);
+    expect(jest.requireActual('@/assets/locales/fr.json').ios).toHaveProperty(key);
+  },
+);
