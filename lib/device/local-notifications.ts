@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -24,6 +25,9 @@ export interface LocalNotifications {
   clearNotifications: () => Promise<void>;
   subscribeToPresses: (listener: (press: NotificationPress) => void) => () => void;
 }
+
+// A notification is silent unless it names a sound.
+const SOUND_NAME = 'default';
 
 let pressListener: ((press: NotificationPress) => void) | null = null;
 // A press that launches the app arrives before any listener exists.
@@ -67,14 +71,25 @@ export const localNotifications: LocalNotifications = {
       id: 'default',
       name: i18n.t('notifications.title'),
       importance: AndroidImportance.HIGH,
+      sound: SOUND_NAME,
     });
+    const escapedBody = escapeMarkup(body);
     await notifee.displayNotification({
       id,
       title: escapeMarkup(title),
-      body: escapeMarkup(body),
+      body: escapedBody,
       data: { target_path },
-      // plugins/with-notification-icon.js adds the drawable.
-      android: { channelId, smallIcon: 'notification_icon', pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        // plugins/with-notification-icon.js adds the drawable.
+        smallIcon: 'notification_icon',
+        pressAction: { id: 'default' },
+        // Android 7 has no channels.
+        sound: SOUND_NAME,
+        // The default style truncates the body. notifee rejects an empty `text`.
+        style: body ? { type: AndroidStyle.BIGTEXT, text: escapedBody } : undefined,
+      },
+      ios: { sound: SOUND_NAME },
     });
   },
   clearNotifications: () => notifee.cancelAllNotifications(),
