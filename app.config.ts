@@ -16,7 +16,9 @@ export default {
   extra: { apiBaseUrl },
   plugins: [
     ...(config.plugins ?? []),
+    './plugins/with-accent-color.js',
     './plugins/with-backup-exclusion.js',
+    './plugins/with-font-scale-changes.js',
     './plugins/with-launch-intent.js',
     './plugins/with-notification-icon.js',
   ],
