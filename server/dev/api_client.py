@@ -22,6 +22,7 @@ class ApiClient(AsyncClient):
 
     def __init__(self, app: FastAPI) -> None:
         super().__init__(transport=ASGITransport(app), base_url="http://localhost", trust_env=False)
+        self.app = app
 
     def set_credentials(self, email: str, tokens: TokenPair) -> None:
         self.id, self.email = str(tokens.account_id), email

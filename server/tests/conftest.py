@@ -16,7 +16,7 @@ from dev.api_client import ApiClient
 from dev.database import use_temporary_storage
 from dev.environment import load_dev_environment
 from dev.gateways import RecordingMailer
-from tests.support.shoots import add_member, insert_published_shoot
+from tests.support.shoots import add_member, create_shoot
 from tests.support.users import create_user
 
 
@@ -26,8 +26,9 @@ async def running_app():
     with use_temporary_storage():
         app = create_app()
         async with app.router.lifespan_context(app):
-            # Exempts the imported modules from garbage collection, which would rescan them.
+            # The garbage collector's settings of crewlight.main.
             gc.freeze()
+            gc.set_threshold(20_000)
             yield app
 
 
@@ -73,9 +74,9 @@ async def user(app):
 
 
 @pytest.fixture
-async def shoot(app, owner):
+async def shoot(owner):
     """A published, public shoot of `owner`."""
-    return await insert_published_shoot(app, owner)
+    return await create_shoot(owner)
 
 
 @pytest.fixture

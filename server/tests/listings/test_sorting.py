@@ -1,18 +1,20 @@
+from decimal import Decimal
+
 import pytest
 
 from crewlight.listings.schemas import ListingSort
 from tests.support.listings import create_listing, search_listings, search_titles
-from tests.support.positions import create_position
+from tests.support.positions import create_position, insert_positions
 from tests.support.shoots import create_draft
 
 
 @pytest.fixture
-async def simultaneous_positions(owner):
+async def tied_position_ids(app, owner):
     """25 positions that tie in every sort, because one publication lists them all."""
     draft = await create_draft(owner)
-    positions = [await create_position(owner, draft, day_rate="350,50") for _ in range(25)]
+    position_ids = await insert_positions(app, draft, 25, day_rate=Decimal("350.50"))
     await owner.post(f"/shoots/{draft['id']}/publish")
-    return positions
+    return position_ids
 
 
 async def fetch_all_pages(user, **params):
@@ -31,16 +33,13 @@ async def fetch_sorted_titles(user, sort):
 
 
 @pytest.mark.parametrize("sort", [sort.value for sort in ListingSort])
-async def test_simultaneous_positions_appear_once_across_pages(user, simultaneous_positions, sort):
+async def test_simultaneous_positions_appear_once_across_pages(user, tied_position_ids, sort):
     listings = await fetch_all_pages(user, sort=sort, limit=7)
 
-    expected_ids = sorted(position["id"] for position in simultaneous_positions)
-    assert sorted(listing["id"] for listing in listings) == expected_ids
+    assert sorted(listing["id"] for listing in listings) == sorted(tied_position_ids)
 
 
-async def test_statement_count_is_independent_of_page_size(
-    user, simultaneous_positions, sql_statements
-):
+async def test_statement_count_is_independent_of_page_size(user, tied_position_ids, sql_statements):
     sql_statements.clear()
     await search_listings(user, limit=1)
     expected_count = len(sql_statements)

@@ -8,6 +8,18 @@ from tests.support.schedule import create_entry
 from tests.support.shoots import add_member, create_shoot
 from tests.support.users import create_user
 
+PATH_TEMPLATES = [
+    "/applications",
+    "/notifications",
+    "/positions/{position[id]}/applications",
+    "/shoots",
+    "/shoots/{shoot[id]}/positions",
+    "/shoots/{shoot[id]}/schedule",
+    "/users/me/blocks",
+    "/users/{owner.id}/following",
+    "/users/{user.id}/invitable-shoots",
+]
+
 
 @pytest.fixture
 async def position(owner, shoot):
@@ -25,35 +37,23 @@ async def extend_every_list(app, owner, shoot, position):
     await insert_block(app, owner, await create_user(app))
 
 
-@pytest.mark.parametrize(
-    "path_template",
-    [
-        "/applications",
-        "/notifications",
-        "/positions/{position[id]}/applications",
-        "/shoots",
-        "/shoots/{shoot[id]}/positions",
-        "/shoots/{shoot[id]}/schedule",
-        "/users/me/blocks",
-        "/users/{owner.id}/following",
-        "/users/{user.id}/invitable-shoots",
-    ],
-)
 async def test_statement_count_is_independent_of_row_count(
-    app, owner, user, shoot, position, sql_statements, path_template
+    app, owner, user, shoot, position, sql_statements
 ):
-    path = path_template.format(owner=owner, user=user, shoot=shoot, position=position)
-
     async def count_rows_and_statements():
-        sql_statements.clear()
-        response = await owner.get(path)
-        return len(response.raise_for_status().json()["items"]), len(sql_statements)
+        row_counts, statement_counts = {}, {}
+        for template in PATH_TEMPLATES:
+            path = template.format(owner=owner, user=user, shoot=shoot, position=position)
+            sql_statements.clear()
+            row_counts[template] = len((await owner.get(path)).raise_for_status().json()["items"])
+            statement_counts[template] = len(sql_statements)
+        return row_counts, statement_counts
 
     await extend_every_list(app, owner, shoot, position)
-    initial_row_count, initial_statement_count = await count_rows_and_statements()
+    initial_row_counts, initial_statement_counts = await count_rows_and_statements()
 
     await extend_every_list(app, owner, shoot, position)
-    row_count, statement_count = await count_rows_and_statements()
+    row_counts, statement_counts = await count_rows_and_statements()
 
-    assert row_count > initial_row_count
-    assert statement_count == initial_statement_count
+    assert [path for path in row_counts if row_counts[path] <= initial_row_counts[path]] == []
+    assert statement_counts == initial_statement_counts

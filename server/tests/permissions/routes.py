@@ -6,6 +6,7 @@ OWNER = ("owner",)
 EDITORS = (*OWNER, "editor")
 MEMBERS = (*EDITORS, "member")
 VIEWERS = (*MEMBERS, "removed_member", "non_member")
+ALL_ROLES = (*VIEWERS, "signed_out")
 
 
 @dataclass(frozen=True)
@@ -46,7 +47,7 @@ ROUTES = [
     Route(OWNER, "GET", "/shoots/{shoot_id}/invite"),
     Route(OWNER, "POST", "/invites", SHOOT_ID),
     Route(OWNER, "DELETE", "/invites/{token}"),
-    Route(OWNER, "POST", "/users/{applicant_id}/invites", SHOOT_ID),
+    Route(OWNER, "POST", "/users/{invitee_id}/invites", SHOOT_ID),
     Route(MEMBERS, "GET", "/shoots/{shoot_id}/schedule"),
     Route(MEMBERS, "GET", "/shoots/{shoot_id}/schedule/calendar"),
     Route(MEMBERS, "POST", "/shoots/{shoot_id}/schedule/calendar-links"),

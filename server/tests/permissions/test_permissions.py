@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.permissions.routes import MEMBERS, ROUTES, VIEWERS
+from tests.permissions.routes import ALL_ROLES, MEMBERS, ROUTES, VIEWERS
 from tests.support.realtime import join_room, open_socket
 
 ALLOWED_CASES = [(route, role) for route in ROUTES for role in route.allowed_roles]
@@ -18,8 +18,8 @@ async def test_route_admits_allowed_role(request_route, route, role):
 
 
 @pytest.mark.parametrize("route", ROUTES, ids=str)
-async def test_route_refuses_every_other_role(request_route, clients, route):
-    refused_roles = [role for role in clients if role not in route.allowed_roles]
+async def test_route_refuses_every_other_role(request_route, route):
+    refused_roles = [role for role in ALL_ROLES if role not in route.allowed_roles]
 
     status_codes = {role: await request_route(route, role) for role in refused_roles}
 
@@ -46,8 +46,8 @@ async def test_archived_shoot_refuses_every_write(request_route, owner, shoot):
 
 
 @pytest.mark.parametrize("role", VIEWERS)
-async def test_room_admits_members_only(socket_url, clients, shoot, role):
-    async with open_socket(socket_url, clients[role]) as socket:
+async def test_room_admits_members_only(socket_url, get_client, shoot, role):
+    async with open_socket(socket_url, await get_client(role)) as socket:
         reply = await join_room(socket, shoot)
 
     assert reply["type"] == ("room.joined" if role in MEMBERS else "room.refused")

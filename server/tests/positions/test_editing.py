@@ -1,13 +1,16 @@
 import asyncio
-from datetime import date
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import insert
 
-from crewlight.positions.models import Position
 from crewlight.positions.service import MAX_POSITIONS_PER_SHOOT
-from tests.support.positions import build_position_body, create_position, hire_user, list_positions
+from tests.support.positions import (
+    build_position_body,
+    create_position,
+    hire_user,
+    insert_positions,
+    list_positions,
+)
 from tests.support.realtime import open_socket, receive_until
 from tests.support.shoots import create_shoot
 
@@ -81,16 +84,7 @@ async def test_create_position_refuses_id_of_another_shoots_position(owner, user
 
 
 async def test_create_position_fails_at_limit(app, owner, shoot):
-    row = build_position_body(
-        shoot,
-        kind="job",
-        description="",
-        currency="EUR",
-        available_from=date(2090, 3, 8),
-        headcount=1,
-    )
-    async with app.state.session_factory.begin() as session:
-        await session.execute(insert(Position), [row] * (MAX_POSITIONS_PER_SHOOT - 1))
+    await insert_positions(app, shoot, MAX_POSITIONS_PER_SHOOT - 1)
     await create_position(owner, shoot)
 
     response = await owner.post("/positions", json=build_position_body(shoot))

@@ -4,7 +4,7 @@ from datetime import timedelta
 from sqlalchemy import text
 
 from crewlight.api.app import create_app
-from crewlight.auth.tokens import TOKEN_LIFETIMES, TokenType
+from crewlight.auth.tokens import TokenType, decode_token
 from dev.api_client import ApiClient
 from tests.support.realtime import (
     connect_socket,
@@ -70,11 +70,12 @@ async def test_logout_closes_socket(socket_url, user):
         assert await receive_close_code(socket) == 4401
 
 
-async def test_token_expiry_closes_socket(socket_url, user, monkeypatch):
-    monkeypatch.setitem(TOKEN_LIFETIMES, TokenType.ACCESS, timedelta(seconds=2))
-    tokens = (await user.post("/auth/refresh", json={"refresh_token": user.refresh_token})).json()
+async def test_token_expiry_closes_socket(socket_url, user, time_machine):
+    expires_at = decode_token(TokenType.ACCESS, user.access_token).expires_at
+    # The stopped clock keeps the token valid for the handshake, so only the expiry timer closes.
+    time_machine.move_to(expires_at - timedelta(milliseconds=1), tick=False)
 
-    async with connect_socket(socket_url, tokens["access_token"]) as socket:
+    async with connect_socket(socket_url, user.access_token) as socket:
         assert await receive_close_code(socket) == 4401
 
 

@@ -1,3 +1,10 @@
+from datetime import date
+
+from sqlalchemy import insert
+
+from crewlight.positions.models import Position
+
+
 def build_position_body(shoot, **overrides):
     return {"shoot_id": shoot["id"], "trade": "gaffer", "title": "Gaffer", **overrides}
 
@@ -5,6 +12,22 @@ def build_position_body(shoot, **overrides):
 async def create_position(owner, shoot, **overrides):
     response = await owner.post("/positions", json=build_position_body(shoot, **overrides))
     return response.raise_for_status().json()
+
+
+async def insert_positions(app, shoot, row_count, **overrides):
+    """Insert identical positions without listing them, and return their ids."""
+    row = build_position_body(
+        shoot,
+        kind="job",
+        description="",
+        currency="EUR",
+        available_from=date.fromisoformat(shoot["start_date"]),
+        headcount=1,
+        **overrides,
+    )
+    async with app.state.session_factory.begin() as session:
+        ids = await session.scalars(insert(Position).returning(Position.id), [row] * row_count)
+    return [str(position_id) for position_id in ids]
 
 
 async def list_positions(user, shoot):

@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import insert
 
 from crewlight.auth.models import Account
+from crewlight.catalog.service import REGIONS
 from crewlight.shoots.models import Membership, Shoot, ShootStatus
-from crewlight.shoots.queries import get_shoot_detail
-from crewlight.shoots.schemas import ShootCreate
+from crewlight.shoots.schemas import ShootCreate, build_shoot_summary
 from crewlight.users.models import User
 from tests.support.users import create_user, generate_email
 
@@ -29,19 +29,16 @@ async def create_draft(owner, **overrides):
 
 
 async def create_shoot(owner, **overrides):
-    draft = await create_draft(owner, **overrides)
-    return (await owner.post(f"/shoots/{draft['id']}/publish")).raise_for_status().json()
-
-
-async def insert_published_shoot(app, owner):
-    """Return what `create_shoot` does, at a fraction of its cost."""
-    values = ShootCreate(**build_shoot_body(time_zone="Europe/Paris"))
+    """Return a published shoot. It skips HTTP, because most tests need one."""
+    values = ShootCreate(**build_shoot_body(**overrides))
+    values.time_zone = REGIONS[values.region].time_zone
     owner_id = UUID(owner.id)
-    async with app.state.session_factory.begin() as session:
-        session.add(Shoot(owner_id=owner_id, status=ShootStatus.PUBLISHED, **values.model_dump()))
+    shoot = Shoot(owner_id=owner_id, status=ShootStatus.PUBLISHED, **values.model_dump())
+    async with owner.app.state.session_factory.begin() as session:
+        session.add(shoot)
         await session.flush()
-        session.add(Membership(shoot_id=values.id, user_id=owner_id, role="producer"))
-        return (await get_shoot_detail(session, values.id, owner_id)).model_dump(mode="json")
+        session.add(Membership(shoot_id=shoot.id, user_id=owner_id, role="producer"))
+    return build_shoot_summary(shoot).model_dump(mode="json")
 
 
 async def add_member(app, shoot, user=None, role="electrician", is_editor=False, **profile):
