@@ -16,6 +16,7 @@ from dev.api_client import ApiClient
 from dev.database import use_temporary_storage
 from dev.environment import load_dev_environment
 from dev.gateways import RecordingMailer
+from tests.support.positions import create_position
 from tests.support.shoots import add_member, create_shoot
 from tests.support.users import create_user
 
@@ -77,6 +78,11 @@ async def user(app):
 async def shoot(owner):
     """A published, public shoot of `owner`."""
     return await create_shoot(owner)
+
+
+@pytest.fixture
+async def position(owner, shoot):
+    return await create_position(owner, shoot)
 
 
 @pytest.fixture

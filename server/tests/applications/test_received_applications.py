@@ -48,7 +48,7 @@ async def test_applicants_have_their_own_badges(app, owner, user, member, positi
     assert badges == [(1, True), (0, False)]
 
 
-async def test_owner_does_not_learn_overlapping_shoot(owner, user, position, application):
+async def test_response_omits_overlapping_shoot_of_applicant(owner, user, position, application):
     await create_shoot(user, title="Project Blue")
 
     [item] = await list_received_applications(owner, position)

@@ -102,7 +102,7 @@ async def test_uncalled_member_has_no_call_on_day_without_general_call(owner, me
         ("{nb} **Luc** <b>", "{nb} **Luc** <b>"),
     ],
 )
-async def test_name_stays_legible(app, owner, shoot, display_name, expected_text):
+async def test_name_is_printed_or_transliterated(app, owner, shoot, display_name, expected_text):
     await add_member(app, shoot, display_name=display_name)
 
     assert expected_text in await read_call_sheet(owner, shoot)

@@ -40,7 +40,7 @@ async def test_button_confirms_only_its_recipient(client, owner, shoot, general_
     assert (await get_progress(owner, shoot))["confirmed_count"] == 1
 
 
-async def test_outdated_page_says_so_and_shows_the_current_call(
+async def test_outdated_page_shows_the_current_call_with_a_notice(
     client, owner, member_call, page_url
 ):
     await update_entry(owner, member_call, call_time="06:30")

@@ -107,7 +107,7 @@ async def test_file_cannot_be_attached_to_second_shoot(owner, shoot):
     assert response.json()["code"] == "upload_not_found"
 
 
-async def test_wrapped_shoot_takes_documents(owner, shoot):
+async def test_wrapped_shoot_accepts_documents(owner, shoot):
     (await owner.post(f"/shoots/{shoot['id']}/wrap")).raise_for_status()
 
     assert (await post_document(owner, shoot)).status_code == 201

@@ -31,7 +31,7 @@ async def test_page_escapes_title(client, owner, shoot):
     assert "<h1>&lt;b&gt;Gaffer&lt;/b&gt;</h1>" in response.text
 
 
-async def test_page_of_closed_position_says_so(client, owner, position):
+async def test_page_of_closed_position_shows_its_status(client, owner, position):
     await owner.post(f"/positions/{position['id']}/close")
 
     response = await client.get(f"/listing/{position['id']}")

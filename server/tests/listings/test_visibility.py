@@ -92,7 +92,7 @@ async def test_ended_shoot_leaves_listings(owner, user, shoot, position, action)
     assert await search_titles(user) == []
 
 
-async def test_closed_position_leaves_listings_alone(owner, user, shoot, position):
+async def test_closing_position_unlists_only_that_position(owner, user, shoot, position):
     await create_position(owner, shoot, title="Runner")
 
     await owner.post(f"/positions/{position['id']}/close")

@@ -1,8 +1,8 @@
 import pytest
 
-from crewlight.moderation.models import Block
 from tests.support.notifications import list_notifications
 from tests.support.positions import create_position
+from tests.support.profiles import insert_block
 from tests.support.shoots import add_member, create_draft, create_shoot
 from tests.support.users import create_user
 
@@ -81,8 +81,7 @@ async def test_member_gets_no_alert(app, owner, shoot, gaffer):
 
 
 async def test_blocked_user_gets_no_alert(app, owner, shoot, gaffer):
-    async with app.state.session_factory.begin() as session:
-        session.add(Block(blocker_id=owner.id, blocked_id=gaffer.id))
+    await insert_block(app, owner, gaffer)
 
     await create_position(owner, shoot, trade="gaffer")
 

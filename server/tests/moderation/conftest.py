@@ -3,12 +3,6 @@ import asyncio
 import pytest
 
 from crewlight.cli import main
-from tests.support.positions import create_position
-
-
-@pytest.fixture
-async def position(owner, shoot):
-    return await create_position(owner, shoot)
 
 
 @pytest.fixture

@@ -1,7 +1,5 @@
 """Covers the lists whose feature tests do not count statements."""
 
-import pytest
-
 from tests.support.positions import create_application, create_position
 from tests.support.profiles import follow_user, insert_block
 from tests.support.schedule import create_entry
@@ -19,11 +17,6 @@ PATH_TEMPLATES = [
     "/users/{owner.id}/following",
     "/users/{user.id}/invitable-shoots",
 ]
-
-
-@pytest.fixture
-async def position(owner, shoot):
-    return await create_position(owner, shoot)
 
 
 async def extend_every_list(app, owner, shoot, position):

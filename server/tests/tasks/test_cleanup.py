@@ -6,6 +6,7 @@ from crewlight.core.errors import NotFoundError
 from crewlight.files.store import FileVariant
 from crewlight.tasks.cleanup import delete_expired_rows, delete_orphan_files
 from crewlight.tasks.outbox import drain_outbox
+from tests.support.database import find_tables_containing
 from tests.support.files import upload_file
 from tests.support.shoots import create_draft
 
@@ -43,3 +44,11 @@ async def test_unexpired_auth_session_is_kept(user, job_context):
     await delete_expired_rows(job_context)
 
     assert (await user.get("/users/me")).status_code == 200
+
+
+async def test_expired_auth_session_is_deleted(app, user, job_context, advance_time):
+    advance_time(timedelta(days=61))
+
+    await delete_expired_rows(job_context)
+
+    assert "auth_sessions" not in await find_tables_containing(app, user.id)
