@@ -98,8 +98,7 @@ async def deliver_messages(
             if account := accounts.get(call.membership.user_id):
                 mail = _build_mail(day, message, account, tokens[call.membership.id])
                 enqueue_message(session, mail, account.id)
-    if all_calls:
-        await publish_shoot_event(session, EventType.CALLS_CHANGED, day.shoot.id)
+    await publish_shoot_event(session, EventType.CALLS_CHANGED, day.shoot.id)
     return CallDelivery(
         recipient_count=len(all_calls), unreachable_count=len(all_calls) - len(accounts)
     )

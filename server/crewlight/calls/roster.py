@@ -41,7 +41,7 @@ async def get_roster(
             phone=member.phone,
             status=_get_status(call),
             slot=slot,
-            is_unsent=call.is_unsent,
+            is_unsent=call.is_unsent and member.id != user_id,
             is_reachable_by_mail=member.id in reachable_accounts,
         )
         for member in await list_crew(session, shoot, language)

@@ -37,15 +37,14 @@ def _build_change_message(call: MemberCall) -> CallMessage:
 async def send_call(
     session: AsyncSession, shoot_id: UUID, date: datetime.date, user_id: UUID
 ) -> CallDelivery:
-    """Notify the members whose live call differs from the one that they were last sent."""
+    """Notify the members whose call is unsent. The sender's own is confirmed instead."""
     day = await _lock_open_day(session, shoot_id, date, user_id)
     unsent_calls = [call for call in day.calls if call.is_unsent]
     await insert_missing_records(session, date, unsent_calls)
     # Otherwise a later change back to the confirmed slot would count as confirmed.
     unconfirmed_calls = [call for call in unsent_calls if not call.is_confirmed]
     await update_records(session, date, unconfirmed_calls, confirmed_slot=None)
-    calls_by_message = map_reduce(unsent_calls, keyfunc=_build_change_message)
-    for message, calls in calls_by_message.items():
+    for message, calls in map_reduce(unsent_calls, keyfunc=_build_change_message).items():
         await update_records(
             session,
             date,
@@ -55,6 +54,12 @@ async def send_call(
             sent_at=get_current_time(),
             reminded_at=None,
         )
+
+    own_call = day.get_call(user_id)
+    if own_call.is_unsent:
+        await update_records(session, date, [own_call], confirmed_slot=own_call.slot)
+    other_calls = [call for call in unsent_calls if call != own_call]
+    calls_by_message = map_reduce(other_calls, keyfunc=_build_change_message)
     return await deliver_messages(session, day, calls_by_message)
 
 

@@ -27,12 +27,12 @@ def build_own_call(day: DayState, call: MemberCall, slot: CallSlot) -> OwnCall:
 
 
 def _build_progress(call_counts: Counter[CallState], own_call: MemberCall) -> CallProgress:
-    """`own_call` is a key of its own in `call_counts`, so that Remind can exclude the viewer."""
+    """`own_call` is a key of its own in `call_counts`, so that counts can exclude the viewer."""
     groups, histories = call_counts.items(), [call.history for call in call_counts]
     return CallProgress(
         called_count=sum(count for call, count in groups if call.slot),
         confirmed_count=sum(count for call, count in groups if call.is_confirmed),
-        unsent_count=sum(count for call, count in groups if call.is_unsent),
+        unsent_count=sum(count for call, count in groups if call.is_unsent and call != own_call),
         remindable_count=sum(
             count for call, count in groups if call.is_awaiting_confirmation and call != own_call
         ),

@@ -7,7 +7,7 @@ from tests.support.shoots import add_member, create_shoot, insert_members
 
 @pytest.fixture
 async def mixed_day(app, owner, editor, member, shoot, general_call, member_call):
-    """Six members: one confirmed, one changed since confirming, one never sent, three sent."""
+    """Six members: two confirmed, one changed since confirming, one never sent, two sent."""
     await insert_members(app, shoot, 2)
     await create_entry(owner, shoot, call_time="11:00", is_call=True, member_ids=[member.id])
     await create_entry(owner, shoot, call_time="05:00", is_call=False, member_ids=[editor.id])
@@ -21,7 +21,7 @@ async def mixed_day(app, owner, editor, member, shoot, general_call, member_call
 async def test_progress_counts_members_in_each_state(owner, shoot, mixed_day):
     expected_counts = {
         "called_count": 6,
-        "confirmed_count": 1,
+        "confirmed_count": 2,
         "unsent_count": 2,
         "remindable_count": 2,
     }

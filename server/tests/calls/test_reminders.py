@@ -18,8 +18,8 @@ async def test_reminder_reaches_only_unconfirmed_members(
     assert len(await list_call_notifications(editor)) == 1
 
 
-async def test_reminder_skips_its_sender(owner, shoot, general_call):
-    await send_call(owner, shoot)
+async def test_reminder_skips_its_sender(owner, editor, shoot, general_call):
+    await send_call(editor, shoot)
 
     assert (await send_reminder(owner, shoot))["recipient_count"] == 0
 

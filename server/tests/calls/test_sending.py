@@ -173,7 +173,7 @@ async def test_unverified_member_is_notified_in_the_app_only(
 
     delivery = await send_call(owner, shoot)
 
-    assert delivery == {"recipient_count": 2, "unreachable_count": 1}
+    assert delivery == {"recipient_count": 1, "unreachable_count": 1}
     assert len(await list_call_notifications(member)) == 1
     assert await read_mails(member.email) == []
 
