@@ -21,15 +21,19 @@ from tests.support.shoots import add_member, create_shoot
 from tests.support.users import create_user
 
 
+def pytest_configure():
+    # As in crewlight.main: the default of 700 allocations collects too often.
+    gc.set_threshold(20_000)
+
+
 @pytest.fixture(scope="session")
 async def running_app():
     load_dev_environment()
     with use_temporary_storage():
         app = create_app()
         async with app.router.lifespan_context(app):
-            # The garbage collector's settings of crewlight.main.
+            # Exempts the imported modules from garbage collection, which would rescan them.
             gc.freeze()
-            gc.set_threshold(20_000)
             yield app
 
 
