@@ -60,6 +60,14 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'date-fns',
+          message: "Import from 'date-fns/<function>'. Metro bundles the whole index.",
+          allowTypeImports: true,
+        },
+      ],
     },
   },
   {

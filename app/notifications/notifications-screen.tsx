@@ -1,4 +1,4 @@
-import { isToday } from 'date-fns';
+import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationRow } from '@/components/notifications/notification-row';

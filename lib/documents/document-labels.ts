@@ -1,4 +1,6 @@
-import { isThisYear, isToday, isYesterday } from 'date-fns';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
 import { formatDate } from '@/lib/format/dates';

@@ -1,13 +1,11 @@
-import {
-  differenceInMinutes,
-  format,
-  formatDistanceToNowStrict,
-  isSameMonth,
-  isSameYear,
-  isThisYear,
-  isToday,
-  parseISO,
-} from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getDateLocale, i18n } from '@/lib/i18n/i18n';
 

@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, isThisYear, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate } from '@/lib/format/dates';
 import { getToday, serializeWallClock } from '@/lib/format/wall-clock';

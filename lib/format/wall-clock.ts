@@ -1,4 +1,5 @@
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 
 // The API's dates and times are wall-clock values at the shoot, never converted between zones.
 const WIRE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };

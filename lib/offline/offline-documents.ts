@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
 import { getDocumentSection } from '@/lib/documents/document-list';

@@ -1,4 +1,5 @@
-import { getYear, parseISO } from 'date-fns';
+import { getYear } from 'date-fns/getYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CvEntryDetail, ManualProjectDetail, Profile } from '@/lib/api/generated/api.schemas';
 

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getToday } from '@/lib/format/wall-clock';
 import { API_URL } from '@/playwright.config';
