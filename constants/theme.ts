@@ -26,4 +26,3 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 export const SCREEN_PADDING = 16;
-export const NARROW_SCREEN_WIDTH = 360;

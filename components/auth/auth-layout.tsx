@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScrollView } from '@/components/ui/form/form-scroll-view';
 import { Icon } from '@/components/ui/icon';
 import { BackButton } from '@/components/ui/screen-header';
+import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { WELCOME_ILLUSTRATION } from '@/constants/covers';
-import { PALETTES } from '@/constants/theme';
-
-const { background } = PALETTES.dark;
-const SCRIM_COLORS = [`${background}00`, `${background}B3`, background] as const;
 
 interface AuthLayoutProps {
   title: string;
@@ -47,7 +43,7 @@ export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLay
             <Text variant="heading">{t('common.appName')}</Text>
           </View>
           <View className="gap-1.5 px-4 pt-20">
-            <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+            <Scrim variant="fade-out" />
             <Text role="heading" variant="display" className="text-[34px]/[38px]">
               {title}
             </Text>

@@ -1,17 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/avatar';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useOpenProfile } from '@/hooks/profiles/use-open-profile';
+import { useIsNarrowScreen } from '@/hooks/theme/use-is-narrow-screen';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
 import { composeMail, dialPhone } from '@/lib/device/external-links';
-
-// Below this width, buttons side by side would leave no room for a phone number on one line.
-const MIN_WIDTH_FOR_BUTTON_ROW = 360;
 
 interface CrewMemberRowProps {
   member: CrewMember;
@@ -23,9 +21,9 @@ interface CrewMemberRowProps {
 export const CrewMemberRow = memo(function CrewMemberRow({ member, onPress }: CrewMemberRowProps) {
   const { t } = useTranslation();
   const openProfile = useOpenProfile();
-  const { width, fontScale } = useWindowDimensions();
+  // On a narrow screen, buttons side by side would leave no room for a phone number on one line.
+  const hasButtonRow = !useIsNarrowScreen();
   const { display_name: name, phone, email } = member;
-  const hasButtonRow = width / fontScale >= MIN_WIDTH_FOR_BUTTON_ROW;
 
   return (
     <View className="flex-row items-start gap-2 py-3">

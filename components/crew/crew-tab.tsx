@@ -5,7 +5,7 @@ import { MemberSheet } from '@/components/crew/member-sheet';
 import { InviteSheet } from '@/components/invites/invite-sheet';
 import { useCrew } from '@/hooks/crew/use-crew';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
-import { canManageShoot, isShootActive } from '@/lib/shoots/permissions';
+import { canManageShoot, canRecruitCrew } from '@/lib/shoots/permissions';
 
 export function CrewTab({ shoot }: { shoot: ShootDetail }) {
   const query = useCrew(shoot.id);
@@ -15,7 +15,7 @@ export function CrewTab({ shoot }: { shoot: ShootDetail }) {
   // Otherwise the sheet of a member who is gone would reopen when they rejoin.
   if (selectedMemberId !== null && !selectedMember) setSelectedMemberId(null);
 
-  const canInvite = canManageShoot(shoot) && isShootActive(shoot);
+  const canInvite = canRecruitCrew(shoot);
 
   return (
     <>

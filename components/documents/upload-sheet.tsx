@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { onlineManager } from '@tanstack/react-query';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +9,7 @@ import { TextField } from '@/components/ui/form/text-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useUploadDocument } from '@/hooks/documents/use-upload-document';
 import { useFormSubmit } from '@/hooks/forms/use-form-submit';
-import { createClientError } from '@/lib/api/api-error';
+import { requireOnline } from '@/lib/api/client';
 import { DocumentCategory, type ShootDetail } from '@/lib/api/generated/api.schemas';
 import type { LocalFile } from '@/lib/device/local-file';
 import {
@@ -39,7 +38,7 @@ export function UploadSheet({ shoot, files, onClose }: UploadSheetProps) {
   const isSingleFile = files.length === 1;
 
   const submitForm = useFormSubmit(form, async (values) => {
-    if (!onlineManager.isOnline()) throw createClientError('offline');
+    requireOnline();
     for (const file of files) {
       uploadDocument(file, isSingleFile ? values : { ...values, name: getUploadName(file) });
     }

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { ShootDetail, ShootPosition } from '@/lib/api/generated/api.schemas';
 import { formatDayRate } from '@/lib/format/money';
 import { joinDetails } from '@/lib/format/text';
-import { canManagePositions } from '@/lib/positions/permissions';
+import { canRecruitCrew } from '@/lib/shoots/permissions';
 
 interface PositionCardProps {
   shoot: ShootDetail;
@@ -23,7 +23,7 @@ interface PositionCardProps {
 /** Expands to the applicants for the owner, and to the description for other members. */
 export function PositionCard({ shoot, position, isExpanded, onToggle }: PositionCardProps) {
   const { t } = useTranslation();
-  const hasMenu = isExpanded && canManagePositions(shoot);
+  const hasMenu = isExpanded && canRecruitCrew(shoot);
   const Content = shoot.viewer_role === 'owner' ? ApplicantList : PositionDetails;
   const filledText = t('positions.list.filledCount', {
     count: position.filled_count,

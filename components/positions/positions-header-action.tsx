@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
-import { canManagePositions } from '@/lib/positions/permissions';
+import { canRecruitCrew } from '@/lib/shoots/permissions';
 
 export function PositionsHeaderAction({ shoot }: { shoot: ShootDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!canManagePositions(shoot)) return null;
+  if (!canRecruitCrew(shoot)) return null;
   return (
     <IconButton
       icon="add"

@@ -10,8 +10,8 @@ import { useExpandedPositions } from '@/hooks/positions/use-expanded-positions';
 import { usePositions } from '@/hooks/positions/use-positions';
 import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
-import { canManagePositions } from '@/lib/positions/permissions';
 import { buildShootKey } from '@/lib/query/query-keys';
+import { canRecruitCrew } from '@/lib/shoots/permissions';
 
 export function PositionsTab({ shoot }: { shoot: ShootDetail }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function PositionsTab({ shoot }: { shoot: ShootDetail }) {
   // A pull also refreshes the applicants of expanded positions.
   const query = useCombinedRefetch(usePositions(shoot.id), [buildShootKey(shoot.id)]);
   const { expandedIds, togglePosition } = useExpandedPositions(query.data);
-  const canManage = canManagePositions(shoot);
+  const canManage = canRecruitCrew(shoot);
   const addAction = {
     label: t('positions.list.add'),
     onPress: () => navigation.navigate('PositionEditor', { shootId: shoot.id }),

@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { openBrowserAsync } from 'expo-web-browser';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Cover } from '@/components/ui/cover';
 import { Icon } from '@/components/ui/icon';
+import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { useReelPoster } from '@/hooks/profiles/use-reel-poster';
@@ -13,7 +13,6 @@ import { openExternalUrl } from '@/lib/device/external-links';
 import { joinDetails } from '@/lib/format/text';
 
 const PROVIDER_NAMES = { youtube: 'YouTube', vimeo: 'Vimeo', dailymotion: 'Dailymotion' };
-const SCRIM_COLORS = ['#0B0E1700', '#0B0E17B3', '#0B0E17F2'] as const;
 
 export function ReelCard({ reel }: { reel: VideoLink }) {
   const { t } = useTranslation();
@@ -29,7 +28,7 @@ export function ReelCard({ reel }: { reel: VideoLink }) {
       >
         <Cover id={reel.url} genre="feature_film" url={posterUrl} className="absolute inset-0" />
         <View className="absolute inset-x-0 bottom-0 px-3.5 pb-3 pt-8">
-          <LinearGradient colors={SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+          <Scrim variant="caption" />
           <Text variant="body-strong">
             {joinDetails(t('profiles.reel.title'), PROVIDER_NAMES[reel.provider])}
           </Text>

@@ -1,18 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cover, type CoverSource } from '@/components/ui/cover';
 import { BackButton } from '@/components/ui/screen-header';
+import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { MAX_FONT_SCALES } from '@/constants/accessibility';
 
-const TOP_SCRIM_COLORS = ['#0B0E1773', '#0B0E1700'] as const;
-const TEXT_SCRIM_COLORS = ['#0B0E1700', '#0B0E17B3', '#0B0E17F2'] as const;
 const MAX_DISPLAY_TITLE_LENGTH = 28;
 
 interface CoverHeaderProps {
@@ -35,16 +33,12 @@ export function CoverHeader({ cover, overline, title, subtitle, actions }: Cover
       <Cover {...cover} className="absolute inset-0" />
       <View className="justify-between" style={{ minHeight: insets.top + height * 0.26 }}>
         <View className="flex-row justify-between px-4" style={{ paddingTop: insets.top + 8 }}>
-          <LinearGradient colors={TOP_SCRIM_COLORS} style={StyleSheet.absoluteFill} />
+          <Scrim variant="status-bar" />
           <BackButton variant="overlay" />
           <View className="flex-row gap-2">{actions}</View>
         </View>
         <View className="px-4 pb-4 pt-10">
-          <LinearGradient
-            colors={TEXT_SCRIM_COLORS}
-            locations={[0, 0.33, 1]}
-            style={StyleSheet.absoluteFill}
-          />
+          <Scrim variant="caption" />
           <Text
             variant="overline"
             color="accent-content"

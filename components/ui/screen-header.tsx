@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
-import { NARROW_SCREEN_WIDTH } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/theme/use-is-narrow-screen';
 
 export function BackButton(props: Partial<IconButtonProps>) {
   const { t } = useTranslation();
@@ -60,13 +60,13 @@ export function ScreenHeader({
 
 /** The header of one of the four tabs. */
 export function TabHeader({ title, actions }: { title: string; actions: ReactNode }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowScreen();
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 pb-2 pt-3">
       <Text
         role="heading"
         // With a fixed line height, adjustsFontSizeToFit can shrink text to 4 points on iOS.
-        variant={width / fontScale < NARROW_SCREEN_WIDTH ? 'title' : 'display'}
+        variant={isNarrow ? 'title' : 'display'}
         numberOfLines={1}
         className="flex-1"
       >

@@ -4,7 +4,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import type { SelectionProps } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { TAB_LIST_PROPS } from '@/constants/accessibility';
-import { NARROW_SCREEN_WIDTH } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/theme/use-is-narrow-screen';
 import { mergeClassNames } from '@/lib/theme/class-names';
 
 /** Underlined tabs. If they overflow, the strip scrolls to keep the selected one visible. */
@@ -16,7 +16,7 @@ export function TabStrip<Value extends string>({
   const scrollViewRef = useRef<ScrollView>(null);
   const [contentWidth, setContentWidth] = useState(0);
   const windowWidth = useWindowDimensions().width;
-  const isNarrow = windowWidth < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const overflowWidth = Math.max(0, contentWidth - windowWidth);
   const selectedIndex = options.findIndex((option) => option.value === value);
   const scrollOffset = (overflowWidth * selectedIndex) / (options.length - 1);

@@ -3,12 +3,8 @@ import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
-import {
-  extractDraft,
-  type ProfileDraft,
-  readDraft,
-  writeDraft,
-} from '@/lib/profiles/profile-draft';
+import { pickChangedValues } from '@/lib/forms/changed-values';
+import { type ProfileDraft, readDraft, writeDraft } from '@/lib/profiles/profile-draft';
 import {
   buildProfileFormValues,
   profileFormSchema,
@@ -42,7 +38,7 @@ export function useProfileForm(storedDraft: ProfileDraft): ProfileFormState {
   });
   const draft = useWatch({
     control: form.control,
-    compute: (values: ProfileFormValues) => extractDraft(values, savedValues),
+    compute: (values: ProfileFormValues) => pickChangedValues(values, savedValues),
   });
 
   useEffect(() => {

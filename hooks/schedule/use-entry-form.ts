@@ -5,13 +5,13 @@ import { useFormSubmit } from '@/hooks/forms/use-form-submit';
 import { useSaveEntry } from '@/hooks/schedule/use-schedule-mutations';
 import { convertToApiError } from '@/lib/api/api-error';
 import type { CrewMember, ScheduleEntryDetail } from '@/lib/api/generated/api.schemas';
+import { pickChangedValues } from '@/lib/forms/changed-values';
 import {
   buildEntryBody,
   buildNewEntryValues,
   buildSavedEntryValues,
   entryFormSchema,
   type EntryFormValues,
-  pickChangedValues,
 } from '@/lib/schedule/entry-form';
 
 export interface EntryFormOptions {

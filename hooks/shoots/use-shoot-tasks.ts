@@ -11,7 +11,7 @@ import { selectNextDay } from '@/lib/calls/call-selection';
 import { formatShortDay } from '@/lib/format/days';
 import { hasWaitingApplicants } from '@/lib/positions/waiting-applicants';
 import { findFirstFreeDate, getFirstRemainingDate } from '@/lib/schedule/schedule-days';
-import { canEditShootContent, canManageShoot, isShootActive } from '@/lib/shoots/permissions';
+import { canEditShootContent, canRecruitCrew, isShootActive } from '@/lib/shoots/permissions';
 
 interface ShootTask {
   icon: IconName;
@@ -27,7 +27,7 @@ export function useCrewTasks(shoot: ShootDetail, onInvite: () => void): ShootTas
   const navigation = useNavigation();
   const { phone } = useOwnProfile();
   const { data: positions } = usePositions(shoot.id);
-  if (!positions || !canManageShoot(shoot) || !isShootActive(shoot)) return [];
+  if (!positions || !canRecruitCrew(shoot)) return [];
 
   const isOwnerAlone = shoot.member_count === 1;
   const pendingPositions = positions.filter(hasWaitingApplicants);

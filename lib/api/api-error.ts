@@ -3,6 +3,8 @@ import { isAxiosError, isCancel } from 'axios';
 import type { ErrorResponse } from '@/lib/api/generated/api.schemas';
 import { i18n } from '@/lib/i18n/i18n';
 
+type ErrorBody = Pick<ErrorResponse, 'code' | 'message'> & Partial<ErrorResponse>;
+
 /** A failed request. `message` is translated and can be shown as is. */
 export class ApiError extends Error {
   readonly code: string;
@@ -10,7 +12,7 @@ export class ApiError extends Error {
   /** The HTTP status, or 0 if no response arrived. */
   readonly status: number;
 
-  constructor({ code, message, fields }: ErrorResponse, status = 0) {
+  constructor({ code, message, fields = {} }: ErrorBody, status = 0) {
     super(message);
     this.code = code;
     this.fields = fields;
@@ -31,7 +33,7 @@ export class ApiError extends Error {
 export function createClientError(
   code: 'offline' | 'timeout' | 'network' | 'cancelled' | 'unexpected',
 ): ApiError {
-  return new ApiError({ code, message: i18n.t(`common.errors.${code}`), fields: {} });
+  return new ApiError({ code, message: i18n.t(`common.errors.${code}`) });
 }
 
 export function convertToApiError(error: unknown): ApiError {

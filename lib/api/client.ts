@@ -58,20 +58,30 @@ async function sendOnce<Body>(config: AxiosRequestConfig): Promise<Body> {
   }
 }
 
+export function requireOnline(): void {
+  if (!onlineManager.isOnline()) throw createClientError('offline');
+}
+
+/** Runs `request`. If it rejects with a `status` of 401, refreshes the session and runs it again. */
+export async function runWithTokenRefresh<Result>(request: () => Promise<Result>): Promise<Result> {
+  const tokens = getTokens();
+  try {
+    return await request();
+  } catch (error) {
+    const isUnauthorized = error instanceof Error && 'status' in error && error.status === 401;
+    if (!tokens || !isUnauthorized) throw error;
+    await refreshSession(tokens);
+    // A request of one account is never retried as another.
+    if (getTokens()?.account_id !== tokens.account_id) throw error;
+    return request();
+  }
+}
+
 /** Sends every request of the generated client. Rejects with an ApiError. */
 export async function sendRequest<Body>(
   config: AxiosRequestConfig,
   options?: AxiosRequestConfig,
 ): Promise<Body> {
-  if (config.method !== 'GET' && !onlineManager.isOnline()) throw createClientError('offline');
-  const tokens = getTokens();
-  try {
-    return await sendOnce<Body>({ ...config, ...options });
-  } catch (error) {
-    if (!tokens || convertToApiError(error).status !== 401) throw error;
-    await refreshSession(tokens);
-    // A request of one account is never retried as another.
-    if (getTokens()?.account_id !== tokens.account_id) throw error;
-    return sendOnce<Body>({ ...config, ...options });
-  }
+  if (config.method !== 'GET') requireOnline();
+  return runWithTokenRefresh(() => sendOnce<Body>({ ...config, ...options }));
 }

@@ -18,7 +18,7 @@ interface UploadOptions {
 export function findSizeError({ sizeBytes }: LocalFile): ApiError | null {
   if (sizeBytes === null || sizeBytes <= limits.FileUpload.file.max) return null;
   const message = i18n.t('common.errors.fileTooLarge', { megabytes: MAX_FILE_MEGABYTES });
-  return new ApiError({ code: 'file_too_large', message, fields: {} }, 413);
+  return new ApiError({ code: 'file_too_large', message }, 413);
 }
 
 export async function uploadFile(

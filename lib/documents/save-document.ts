@@ -29,6 +29,6 @@ export async function saveDocument(
     });
   } catch (error) {
     if (convertToApiError(error).code !== 'offline') throw error;
-    throw new ApiError({ code: 'offline', message: i18n.t('offline.notSaved'), fields: {} });
+    throw new ApiError({ code: 'offline', message: i18n.t('offline.notSaved') });
   }
 }

@@ -1,14 +1,16 @@
-import { onlineManager } from '@tanstack/react-query';
-
 import { ApiError, createClientError } from '@/lib/api/api-error';
-import { buildRequestHeaders, refreshSession, sendRequest } from '@/lib/api/client';
+import {
+  buildRequestHeaders,
+  requireOnline,
+  runWithTokenRefresh,
+  sendRequest,
+} from '@/lib/api/client';
 import { limits } from '@/lib/api/generated/limits';
 import { runWithStallTimeout } from '@/lib/api/stall-timeout';
 import { DownloadStatusError, type SavedFile } from '@/lib/device/saved-file';
 import type { Services } from '@/lib/device/services';
 import { buildSafeFileName } from '@/lib/files/file-name';
 import { i18n } from '@/lib/i18n/i18n';
-import { getTokens } from '@/lib/session/session-store';
 
 const STALL_TIMEOUT_MS = 10_000;
 
@@ -41,39 +43,21 @@ function downloadOnce(
   );
 }
 
-async function downloadWithRefresh(
-  services: DownloadServices,
-  download: Download,
-): Promise<SavedFile> {
-  const tokens = getTokens();
-  try {
-    return await downloadOnce(services, download);
-  } catch (error) {
-    if (!tokens || !(error instanceof DownloadStatusError) || error.status !== 401) throw error;
-    await refreshSession(tokens);
-    return downloadOnce(services, download);
-  }
-}
-
 /** Downloads as the signed-in user. Rejects with an ApiError. */
 export async function downloadFile(
   services: DownloadServices,
   download: Download,
 ): Promise<SavedFile> {
-  if (!onlineManager.isOnline()) throw createClientError('offline');
+  requireOnline();
   try {
-    return await downloadWithRefresh(services, download);
+    return await runWithTokenRefresh(() => downloadOnce(services, download));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     // The API client meets the same refusal, and rejects with the server's message.
     if (error instanceof DownloadStatusError)
       await sendRequest({ method: 'GET', url: download.path });
     if (services.fileStorage.getAvailableBytes() < limits.FileUpload.file.max) {
-      throw new ApiError({
-        code: 'storage_full',
-        message: i18n.t('offline.storageFull'),
-        fields: {},
-      });
+      throw new ApiError({ code: 'storage_full', message: i18n.t('offline.storageFull') });
     }
     throw createClientError('network');
   }

@@ -8,17 +8,6 @@ export type ProfileDraft = Partial<ProfileFormValues>;
 
 const STORAGE_NAME = 'profile-draft';
 
-export function extractDraft(
-  values: ProfileFormValues,
-  savedValues: ProfileFormValues,
-): ProfileDraft {
-  const changedEntries = Object.entries(values).filter(
-    ([name, value]) =>
-      JSON.stringify(value) !== JSON.stringify(savedValues[name as keyof ProfileFormValues]),
-  );
-  return Object.fromEntries(changedEntries);
-}
-
 export function isDraftEmpty(draft: ProfileDraft): boolean {
   return Object.keys(draft).length === 0;
 }

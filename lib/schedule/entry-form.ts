@@ -66,15 +66,3 @@ export function buildEntryBody(
     member_ids: values.member_ids?.filter((id) => crewIds.has(id)) ?? null,
   };
 }
-
-/** Returns the fields of `values` that differ from `baseValues`. */
-export function pickChangedValues(
-  values: EntryFormValues,
-  baseValues: Record<string, unknown>,
-): Partial<EntryFormValues> {
-  return Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseValues[name]),
-    ),
-  );
-}

@@ -8,9 +8,14 @@ export function isShootActive({ status }: Pick<ShootDetail, 'status'>): boolean 
   return status === 'draft' || status === 'published';
 }
 
-/** The shoot itself, its positions, roles and invites. */
+/** The shoot itself, and its members' roles. */
 export function canManageShoot(shoot: ShootAccess): boolean {
   return shoot.viewer_role === 'owner' && shoot.status !== 'archived';
+}
+
+/** Positions, applicants and invites. */
+export function canRecruitCrew(shoot: ShootAccess): boolean {
+  return canManageShoot(shoot) && isShootActive(shoot);
 }
 
 /** The schedule, calls and documents. */
