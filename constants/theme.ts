@@ -26,3 +26,4 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 export const SCREEN_PADDING = 16;
+export const HEADER_BAR_HEIGHT = 60;

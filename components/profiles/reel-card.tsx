@@ -28,7 +28,7 @@ export function ReelCard({ reel }: { reel: VideoLink }) {
       >
         <Cover id={reel.url} genre="feature_film" url={posterUrl} className="absolute inset-0" />
         <View className="absolute inset-x-0 bottom-0 px-3.5 pb-3 pt-8">
-          <Scrim variant="caption" />
+          <Scrim variant="fade-out" />
           <Text variant="body-strong">
             {joinDetails(t('profiles.reel.title'), PROVIDER_NAMES[reel.provider])}
           </Text>

@@ -8,9 +8,7 @@ import { PositionsHeaderAction } from '@/components/positions/positions-header-a
 import { PositionsTab } from '@/components/positions/positions-tab';
 import { ScheduleHeaderAction } from '@/components/schedule/schedule-header-action';
 import { ScheduleTab } from '@/components/schedule/schedule-tab';
-import { OverviewHeaderAction } from '@/components/shoots/overview-header-action';
 import { OverviewTab } from '@/components/shoots/overview-tab';
-import { ShootCoverHeader } from '@/components/shoots/shoot-cover-header';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { TabStrip } from '@/components/ui/tab-strip';
@@ -20,13 +18,13 @@ import { formatDateRange } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
 import type { ShootTab } from '@/lib/navigation/routes';
 
-const TABS = [
-  { value: 'overview', Content: OverviewTab, HeaderAction: OverviewHeaderAction },
+const LIST_TABS = [
   { value: 'positions', Content: PositionsTab, HeaderAction: PositionsHeaderAction },
   { value: 'crew', Content: CrewTab, HeaderAction: CrewHeaderAction },
   { value: 'schedule', Content: ScheduleTab, HeaderAction: ScheduleHeaderAction },
   { value: 'documents', Content: DocumentsTab, HeaderAction: DocumentsHeaderAction },
 ] as const;
+const TAB_VALUES: ShootTab[] = ['overview', ...LIST_TABS.map(({ value }) => value)];
 
 interface ControlCentreProps {
   shoot: ShootDetail;
@@ -37,33 +35,28 @@ interface ControlCentreProps {
 export function ControlCentre({ shoot, tab, onTabChange }: ControlCentreProps) {
   const { t } = useTranslation();
   useShootRoom(shoot.id);
-  const {
-    value: activeTab,
-    Content,
-    HeaderAction,
-  } = TABS.find(({ value }) => value === tab) ?? TABS[0];
-  const isOverview = activeTab === 'overview';
-  const actions = <HeaderAction shoot={shoot} />;
+  const listTab = LIST_TABS.find(({ value }) => value === tab);
+  const tabStrip = (
+    <TabStrip
+      options={TAB_VALUES.map((value) => ({ value, label: t(`shoots.tabs.${value}`) }))}
+      value={listTab?.value ?? 'overview'}
+      onChange={onTabChange}
+    />
+  );
+  if (!listTab) return <OverviewTab shoot={shoot} tabStrip={tabStrip} />;
 
+  const { Content, HeaderAction } = listTab;
   return (
-    <Screen isEdgeToEdge={isOverview}>
-      {isOverview ? (
-        <ShootCoverHeader shoot={shoot} actions={actions} />
-      ) : (
-        <ScreenHeader
-          title={shoot.title}
-          subtitle={joinDetails(
-            formatDateRange(shoot.start_date, shoot.end_date),
-            shoot.location_city,
-          )}
-          actions={actions}
-        />
-      )}
-      <TabStrip
-        options={TABS.map(({ value }) => ({ value, label: t(`shoots.tabs.${value}`) }))}
-        value={activeTab}
-        onChange={onTabChange}
+    <Screen>
+      <ScreenHeader
+        title={shoot.title}
+        subtitle={joinDetails(
+          formatDateRange(shoot.start_date, shoot.end_date),
+          shoot.location_city,
+        )}
+        actions={<HeaderAction shoot={shoot} />}
       />
+      {tabStrip}
       <Content shoot={shoot} />
     </Screen>
   );

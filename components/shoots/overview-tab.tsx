@@ -1,8 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CallOverview } from '@/components/calls/call-overview';
+import { OverviewHeaderAction } from '@/components/shoots/overview-header-action';
 import { ShootAbout } from '@/components/shoots/shoot-about';
-import { ShootScrollView } from '@/components/shoots/shoot-scroll-view';
+import { ShootCoverScreen } from '@/components/shoots/shoot-cover-screen';
 import { ShootStats } from '@/components/shoots/shoot-stats';
 import { ShootTaskList } from '@/components/shoots/shoot-task-list';
 import { Button } from '@/components/ui/button';
@@ -18,34 +20,39 @@ const STATUS_NOTICES = {
   archived: { icon: 'archive-outline', tone: 'neutral' },
 } as const;
 
-export function OverviewTab({ shoot }: { shoot: ShootDetail }) {
+export function OverviewTab({ shoot, tabStrip }: { shoot: ShootDetail; tabStrip: ReactNode }) {
   const { t } = useTranslation();
   const draftTransition = shoot.has_ended ? 'wrap' : 'publish';
   const { requestTransition, isPending } = useShootTransition(shoot, draftTransition);
 
   return (
-    <>
-      <ShootScrollView shootId={shoot.id}>
-        {shoot.status !== 'published' && (
-          <Notice
-            {...STATUS_NOTICES[shoot.status]}
-            message={t(`shoots.statusNotices.${shoot.status}`)}
-          />
-        )}
-        <CallOverview shoot={shoot} />
-        <ShootStats shoot={shoot} />
-        <ShootTaskList shoot={shoot} />
-        <ShootAbout shoot={shoot} />
-      </ShootScrollView>
-      {shoot.status === 'draft' && canManageShoot(shoot) && (
-        <ActionBar>
-          <Button
-            label={t(`shoots.${draftTransition}.action`)}
-            isLoading={isPending}
-            onPress={requestTransition}
-          />
-        </ActionBar>
+    <ShootCoverScreen
+      shoot={shoot}
+      actions={<OverviewHeaderAction shoot={shoot} />}
+      tabStrip={tabStrip}
+      actionBar={
+        shoot.status === 'draft' &&
+        canManageShoot(shoot) && (
+          <ActionBar>
+            <Button
+              label={t(`shoots.${draftTransition}.action`)}
+              isLoading={isPending}
+              onPress={requestTransition}
+            />
+          </ActionBar>
+        )
+      }
+    >
+      {shoot.status !== 'published' && (
+        <Notice
+          {...STATUS_NOTICES[shoot.status]}
+          message={t(`shoots.statusNotices.${shoot.status}`)}
+        />
       )}
-    </>
+      <CallOverview shoot={shoot} />
+      <ShootStats shoot={shoot} />
+      <ShootTaskList shoot={shoot} />
+      <ShootAbout shoot={shoot} />
+    </ShootCoverScreen>
   );
 }

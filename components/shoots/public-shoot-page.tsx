@@ -2,10 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PublicPositionList } from '@/components/positions/public-position-list';
 import { ShootAbout } from '@/components/shoots/shoot-about';
-import { ShootCoverHeader } from '@/components/shoots/shoot-cover-header';
-import { ShootScrollView } from '@/components/shoots/shoot-scroll-view';
+import { ShootCoverScreen } from '@/components/shoots/shoot-cover-screen';
 import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import type { ShootTab } from '@/lib/navigation/routes';
 
@@ -20,15 +18,12 @@ interface PublicShootPageProps {
 export function PublicShootPage({ shoot, requestedTab = 'overview' }: PublicShootPageProps) {
   const { t } = useTranslation();
   return (
-    <Screen isEdgeToEdge>
-      <ShootCoverHeader shoot={shoot} />
-      <ShootScrollView shootId={shoot.id}>
-        {CREW_ONLY_TABS.includes(requestedTab) && (
-          <Notice icon="lock-closed-outline" message={t('shoots.crewOnly')} />
-        )}
-        <ShootAbout shoot={shoot} />
-        <PublicPositionList shoot={shoot} />
-      </ShootScrollView>
-    </Screen>
+    <ShootCoverScreen shoot={shoot}>
+      {CREW_ONLY_TABS.includes(requestedTab) && (
+        <Notice icon="lock-closed-outline" message={t('shoots.crewOnly')} />
+      )}
+      <ShootAbout shoot={shoot} />
+      <PublicPositionList shoot={shoot} />
+    </ShootCoverScreen>
   );
 }

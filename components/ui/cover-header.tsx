@@ -1,43 +1,39 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Cover, type CoverSource } from '@/components/ui/cover';
-import { BackButton } from '@/components/ui/screen-header';
 import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { MAX_FONT_SCALES } from '@/constants/accessibility';
+import { HEADER_BAR_HEIGHT } from '@/constants/theme';
 
+const MIN_WINDOW_HEIGHT_RATIO = 0.26;
 const MAX_DISPLAY_TITLE_LENGTH = 28;
 
-interface CoverHeaderProps {
+export interface CoverHeaderProps {
   cover: CoverSource;
   overline: string;
   title: string;
   subtitle: string;
-  /** IconButtons of the 'overlay' variant. */
-  actions?: ReactNode;
 }
 
-/** A picture header that extends under the status bar. Use it with `<Screen isEdgeToEdge>`. */
-export function CoverHeader({ cover, overline, title, subtitle, actions }: CoverHeaderProps) {
+/** A titled picture that leaves room at its top for the status bar and a header bar. */
+export function CoverHeader({ cover, overline, title, subtitle }: CoverHeaderProps) {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const isFocused = useIsFocused();
+  const minHeight = insets.top + useWindowDimensions().height * MIN_WINDOW_HEIGHT_RATIO;
   return (
     <ThemeScope scheme="dark">
-      {isFocused && <StatusBar style="light" />}
       <Cover {...cover} className="absolute inset-0" />
-      <View className="justify-between" style={{ minHeight: insets.top + height * 0.26 }}>
-        <View className="flex-row justify-between px-4" style={{ paddingTop: insets.top + 8 }}>
+      <View style={{ minHeight }}>
+        <View className="grow" style={{ minHeight: insets.top + HEADER_BAR_HEIGHT }}>
           <Scrim variant="status-bar" />
-          <BackButton variant="overlay" />
-          <View className="flex-row gap-2">{actions}</View>
         </View>
-        <View className="px-4 pb-4 pt-10">
+        {/* A fixed height gives the overline the same contrast whatever the title's length. */}
+        <View className="h-12">
+          <Scrim variant="above-caption" />
+        </View>
+        <View className="px-4 pb-4">
           <Scrim variant="caption" />
           <Text
             variant="overline"
@@ -52,9 +48,7 @@ export function CoverHeader({ cover, overline, title, subtitle, actions }: Cover
           >
             {title}
           </Text>
-          <Text numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
-            {subtitle}
-          </Text>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>{subtitle}</Text>
         </View>
       </View>
     </ThemeScope>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton, type IconButtonProps } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { HEADER_BAR_HEIGHT } from '@/constants/theme';
 import { useIsNarrowScreen } from '@/hooks/theme/use-is-narrow-screen';
 
 export function BackButton(props: Partial<IconButtonProps>) {
@@ -35,7 +36,10 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps) {
   return (
-    <View className="min-h-[60px] flex-row items-center gap-3 px-4 py-2">
+    <View
+      className="flex-row items-center gap-3 px-4 py-2"
+      style={{ minHeight: HEADER_BAR_HEIGHT }}
+    >
       {leading}
       <View className="flex-1">
         {title !== undefined && (

@@ -2,16 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-interface ScreenProps {
-  /** Leaves the top inset to the content, for a CoverHeader. */
-  isEdgeToEdge?: boolean;
-  children: ReactNode;
-}
-
-export function Screen({ isEdgeToEdge, children }: ScreenProps) {
+export function Screen({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: isEdgeToEdge ? 0 : insets.top }}>
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       {children}
     </View>
   );

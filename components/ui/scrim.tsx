@@ -4,16 +4,14 @@ import { StyleSheet } from 'react-native';
 import { PALETTES } from '@/constants/theme';
 
 const { background } = PALETTES.dark;
-const GRADIENTS = {
-  'status-bar': { colors: [`${background}73`, `${background}00`] },
-  caption: {
-    colors: [`${background}00`, `${background}B3`, `${background}F2`],
-    locations: [0, 0.33, 1],
-  },
-  'fade-out': { colors: [`${background}00`, `${background}B3`, background] },
+const GRADIENT_COLORS = {
+  'status-bar': [`${background}73`, `${background}00`],
+  'above-caption': [`${background}00`, `${background}A6`],
+  caption: [`${background}A6`, `${background}F2`],
+  'fade-out': [`${background}00`, `${background}B3`, background],
 } as const;
 
 /** Fills its parent with a gradient that keeps light text readable on a picture. */
-export function Scrim({ variant }: { variant: keyof typeof GRADIENTS }) {
-  return <LinearGradient {...GRADIENTS[variant]} style={StyleSheet.absoluteFill} />;
+export function Scrim({ variant }: { variant: keyof typeof GRADIENT_COLORS }) {
+  return <LinearGradient colors={GRADIENT_COLORS[variant]} style={StyleSheet.absoluteFill} />;
 }

@@ -1,17 +1,30 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CoverHeader } from '@/components/ui/cover-header';
+import { CoverScreen, type CoverScreenProps } from '@/components/ui/cover-screen';
 import { useCatalog } from '@/hooks/catalog/use-catalog';
+import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
+import { useShoot } from '@/hooks/shoots/use-shoots';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { formatDateRange } from '@/lib/format/dates';
 import { joinDetails } from '@/lib/format/text';
+import { buildShootKey, queryKeys } from '@/lib/query/query-keys';
 
-export function ShootCoverHeader({ shoot, actions }: { shoot: ShootDetail; actions?: ReactNode }) {
+type ShootCoverScreenProps = { shoot: ShootDetail } & Pick<
+  CoverScreenProps,
+  'actions' | 'tabStrip' | 'actionBar' | 'children'
+>;
+
+export function ShootCoverScreen({ shoot, ...screenProps }: ShootCoverScreenProps) {
   const { t } = useTranslation();
   const { formatLocation } = useCatalog();
+  // The content comes from several queries, and a pull refreshes all of them.
+  const query = useCombinedRefetch(useShoot(shoot.id), [
+    buildShootKey(shoot.id),
+    queryKeys.myCalls,
+  ]);
   return (
-    <CoverHeader
+    <CoverScreen
+      query={query}
       cover={{ id: shoot.id, genre: shoot.genre, url: shoot.cover_url }}
       overline={joinDetails(
         t(`common.genres.${shoot.genre}`),
@@ -23,7 +36,7 @@ export function ShootCoverHeader({ shoot, actions }: { shoot: ShootDetail; actio
         formatDateRange(shoot.start_date, shoot.end_date),
         formatLocation(shoot.location_city, shoot.region),
       )}
-      actions={actions}
+      {...screenProps}
     />
   );
 }
