@@ -19,7 +19,7 @@ export function InviteAcceptScreen({ navigation, route }: ScreenProps<'InviteAcc
   if (query.error && convertToApiError(query.error).isGone) {
     return (
       <Screen>
-        <ScreenHeader />
+        <ScreenHeader title={t('invites.accept.title')} />
         <EmptyState
           icon="unlink-outline"
           tone="neutral"
@@ -32,7 +32,7 @@ export function InviteAcceptScreen({ navigation, route }: ScreenProps<'InviteAcc
   }
 
   return (
-    <QueryScreen query={query} skeleton={<ShootSkeleton />}>
+    <QueryScreen title={t('invites.accept.title')} query={query} skeleton={<ShootSkeleton />}>
       {(invite) => {
         const openCrew = () =>
           navigation.replace('Shoot', { shootId: invite.shoot.id, tab: 'crew' });

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { PositionForm } from '@/components/positions/position-form';
 import { PositionsSkeleton } from '@/components/positions/positions-skeleton';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -7,10 +9,15 @@ import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function PositionEditorScreen({ route }: ScreenProps<'PositionEditor'>) {
+  const { t } = useTranslation();
   const { shootId, positionId } = route.params;
   const query = useShoot(shootId);
   return (
-    <QueryScreen query={query} skeleton={<PositionsSkeleton />}>
+    <QueryScreen
+      title={t(positionId ? 'positions.editPosition' : 'positions.newPosition')}
+      query={query}
+      skeleton={<PositionsSkeleton />}
+    >
       {(shoot) =>
         positionId ? (
           <SavedPositionEditor shoot={shoot} positionId={positionId} />
@@ -23,9 +30,10 @@ export function PositionEditorScreen({ route }: ScreenProps<'PositionEditor'>) {
 }
 
 function SavedPositionEditor({ shoot, positionId }: { shoot: ShootDetail; positionId: string }) {
+  const { t } = useTranslation();
   const query = usePositions(shoot.id);
   return (
-    <QueryScreen query={query} skeleton={<PositionsSkeleton />}>
+    <QueryScreen title={t('positions.editPosition')} query={query} skeleton={<PositionsSkeleton />}>
       {(positions) => (
         <PositionForm shoot={shoot} savedPosition={positions.find(({ id }) => id === positionId)} />
       )}

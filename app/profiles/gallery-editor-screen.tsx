@@ -28,11 +28,13 @@ export function GalleryEditorScreen() {
       />
       <ScrollView>
         {photos.length === 0 && !isUploading && (
-          <EmptyState
-            icon="images-outline"
-            title={t('profiles.gallery.emptyTitle')}
-            message={t('profiles.gallery.emptyMessage')}
-          />
+          <View className="px-4">
+            <EmptyState
+              icon="images-outline"
+              title={t('profiles.gallery.emptyTitle')}
+              message={t('profiles.gallery.emptyMessage')}
+            />
+          </View>
         )}
         <View className="flex-row flex-wrap px-2.5 pb-2.5">
           {photos.map((photo, index) => (

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { EntryForm } from '@/components/schedule/entry-form';
 import { QueryScreen } from '@/components/ui/query-screen';
 import { SkeletonRows } from '@/components/ui/skeleton';
@@ -10,18 +12,20 @@ export function ScheduleEntryEditorScreen({
   navigation,
   route,
 }: ScreenProps<'ScheduleEntryEditor'>) {
+  const { t } = useTranslation();
   const { shootId, date, entryId } = route.params;
   const newEntryId = useCreationId();
   const scheduleQuery = useSchedule(shootId);
   const crewQuery = useCrew(shootId);
 
+  const title = t(entryId ? 'schedule.editor.editTitle' : 'schedule.editor.newTitle');
   const showSchedule = (entryDate: string) =>
     navigation.popTo('Shoot', { shootId, tab: 'schedule', date: entryDate });
 
   return (
-    <QueryScreen query={scheduleQuery} skeleton={<SkeletonRows />}>
+    <QueryScreen title={title} query={scheduleQuery} skeleton={<SkeletonRows />}>
       {(entries) => (
-        <QueryScreen query={crewQuery} skeleton={<SkeletonRows />}>
+        <QueryScreen title={title} query={crewQuery} skeleton={<SkeletonRows />}>
           {(crew) => (
             <EntryForm
               shootId={shootId}

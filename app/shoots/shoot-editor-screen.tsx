@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { ShootForm } from '@/components/shoots/shoot-form';
 import { ShootSkeleton } from '@/components/shoots/shoot-skeleton';
 import { QueryScreen } from '@/components/ui/query-screen';
@@ -17,9 +19,10 @@ export function ShootEditorScreen({ navigation, route }: ScreenProps<'ShootEdito
 }
 
 function SavedShootEditor({ shootId }: { shootId: string }) {
+  const { t } = useTranslation();
   const query = useShoot(shootId);
   return (
-    <QueryScreen query={query} skeleton={<ShootSkeleton />}>
+    <QueryScreen title={t('shoots.editShoot')} query={query} skeleton={<ShootSkeleton />}>
       {(shoot) => <ShootForm shootId={shootId} savedShoot={shoot} />}
     </QueryScreen>
   );

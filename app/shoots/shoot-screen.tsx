@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { ControlCentre } from '@/components/shoots/control-centre';
 import { PublicShootPage } from '@/components/shoots/public-shoot-page';
 import { ShootSkeleton } from '@/components/shoots/shoot-skeleton';
@@ -6,9 +8,10 @@ import { useShoot } from '@/hooks/shoots/use-shoots';
 import type { ScreenProps } from '@/lib/navigation/routes';
 
 export function ShootScreen({ navigation, route }: ScreenProps<'Shoot'>) {
+  const { t } = useTranslation();
   const query = useShoot(route.params.shootId);
   return (
-    <QueryScreen query={query} skeleton={<ShootSkeleton />}>
+    <QueryScreen title={t('shoots.title')} query={query} skeleton={<ShootSkeleton />}>
       {(shoot) =>
         shoot.viewer_role === 'visitor' ? (
           <PublicShootPage shoot={shoot} requestedTab={route.params.tab} />

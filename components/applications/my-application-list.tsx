@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ApplicationCardsSkeleton } from '@/components/applications/application-cards-skeleton';
 import { MyApplicationCard } from '@/components/applications/my-application-card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
-import { SkeletonRows } from '@/components/ui/skeleton';
 import { useMyApplications } from '@/hooks/applications/use-applications';
 import { useCombinedRefetch } from '@/hooks/query/use-combined-refetch';
 import { queryKeys } from '@/lib/query/query-keys';
@@ -20,7 +20,7 @@ export function MyApplicationList() {
       query={query}
       items={query.data}
       renderItem={(application) => <MyApplicationCard application={application} />}
-      skeleton={<SkeletonRows leadingClassName="size-[52px] rounded-thumbnail" />}
+      skeleton={<ApplicationCardsSkeleton />}
       empty={
         <EmptyState
           icon="paper-plane-outline"

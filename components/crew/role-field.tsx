@@ -3,7 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RoleSheet } from '@/components/crew/role-sheet';
-import { type ControlledFieldProps, Field, FieldButton } from '@/components/ui/form/field';
+import { type ControlledFieldProps, Field } from '@/components/ui/form/field';
+import { FieldButton } from '@/components/ui/form/field-button';
 import { useCatalog } from '@/hooks/catalog/use-catalog';
 
 export function RoleField<Values extends FieldValues>({

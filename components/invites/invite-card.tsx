@@ -17,7 +17,7 @@ export function InviteCard({ invite }: { invite: InvitePreview }) {
   const { shoot, owner } = invite;
   return (
     <Card className="overflow-hidden p-0">
-      <Cover id={shoot.id} genre={shoot.genre} url={shoot.cover_url} className="h-32" />
+      <Cover id={shoot.id} genre={shoot.genre} url={shoot.cover_url} className="aspect-[9/4]" />
       <View className="px-3.5">
         <View className="gap-0.5 py-3">
           <Text variant="overline" color="accent-content">

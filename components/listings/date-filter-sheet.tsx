@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { DateTimeField } from '@/components/ui/form/date-time-field';
 import { FieldRow } from '@/components/ui/form/field-row';
 import { Sheet } from '@/components/ui/sheet';
@@ -37,7 +37,7 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
       subtitle={t('listings.dates.hint')}
       onClose={onClose}
     >
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipGroup>
         {PRESET_DAY_COUNTS.map((dayCount) => (
           <Chip
             key={dayCount}
@@ -45,7 +45,7 @@ export function DateFilterSheet({ value, onChange, onClose }: DateFilterSheetPro
             onPress={() => applyRange(buildUpcomingRange(dayCount))}
           />
         ))}
-      </View>
+      </ChipGroup>
       <FieldRow>
         <DateTimeField
           control={control}

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
 import { SkeletonBlock, SkeletonPulse, SkeletonRows } from '@/components/ui/skeleton';
-import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/query/use-is-online';
 
 // Two cards on the smallest phone and four on a large one, so that the skeleton never scrolls.
@@ -35,9 +35,12 @@ export function ListingAboutPlaceholder() {
   const isOnline = useIsOnline();
   if (!isOnline) {
     return (
-      <Text color="content-muted" className="p-4 text-center">
-        {t('listings.detail.offline')}
-      </Text>
+      <EmptyState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title={t('listings.detail.offlineTitle')}
+        message={t('listings.detail.offline')}
+      />
     );
   }
   return (

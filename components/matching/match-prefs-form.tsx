@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { GenresField } from '@/components/matching/genres-field';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { OptionField } from '@/components/ui/form/option-field';
 import { Notice } from '@/components/ui/notice';
@@ -11,7 +12,7 @@ import type { MatchPreferences } from '@/lib/api/generated/api.schemas';
 
 export function MatchPrefsForm({ prefs }: { prefs: MatchPreferences }) {
   const { t } = useTranslation();
-  const { genreOptions, regionOptions, tradeOptions } = useCatalogOptions();
+  const { regionOptions, tradeOptions } = useCatalogOptions();
   const form = useForm({ defaultValues: prefs });
   const { control } = form;
   const [trades, regions] = useWatch({ control, name: ['trades', 'regions'] });
@@ -42,13 +43,7 @@ export function MatchPrefsForm({ prefs }: { prefs: MatchPreferences }) {
         hint={t('matching.regionsHint')}
         options={regionOptions}
       />
-      <OptionField
-        control={control}
-        name="genres"
-        label={t('matching.genres')}
-        placeholder={t('matching.anyGenre')}
-        options={genreOptions}
-      />
+      <GenresField control={control} />
     </FormScreen>
   );
 }

@@ -1,12 +1,21 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { GalleryImage } from '@/components/profiles/gallery-image';
 import { PhotoViewer } from '@/components/ui/photo-viewer';
 import type { GalleryPhotoDetail } from '@/lib/api/generated/api.schemas';
 
-export function GalleryGrid({ photos }: { photos: GalleryPhotoDetail[] }) {
+const CELL_CLASSES = 'w-[33.33%] p-[3px]';
+const IMAGE_CLASSES = 'aspect-square rounded-thumbnail';
+
+interface GalleryGridProps {
+  photos: GalleryPhotoDetail[];
+  /** The local URIs of photos that are still uploading. */
+  pendingUris?: string[];
+}
+
+export function GalleryGrid({ photos, pendingUris = [] }: GalleryGridProps) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   return (
@@ -17,17 +26,15 @@ export function GalleryGrid({ photos }: { photos: GalleryPhotoDetail[] }) {
           role="button"
           aria-label={photo.caption ?? t('profiles.gallery.photoLabel', { position: index + 1 })}
           onPress={() => setOpenIndex(index)}
-          className="w-[33.33%] p-[3px] active:opacity-70"
+          className={`${CELL_CLASSES} active:opacity-70`}
         >
-          <View className="aspect-square overflow-hidden rounded-thumbnail bg-surface-muted">
-            <Image
-              accessibilityLabel=""
-              source={photo.thumbnail_url}
-              transition={150}
-              style={StyleSheet.absoluteFill}
-            />
-          </View>
+          <GalleryImage url={photo.thumbnail_url} className={IMAGE_CLASSES} />
         </Pressable>
+      ))}
+      {pendingUris.map((uri) => (
+        <View key={uri} className={CELL_CLASSES}>
+          <GalleryImage isBusy url={uri} className={IMAGE_CLASSES} />
+        </View>
       ))}
       {openIndex !== null && (
         <PhotoViewer

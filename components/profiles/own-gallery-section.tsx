@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { GalleryGrid } from '@/components/profiles/gallery-grid';
 import { SectionPrompt } from '@/components/profiles/section-prompt';
-import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useGalleryUpload } from '@/hooks/profiles/use-gallery-upload';
 import type { GalleryPhotoDetail } from '@/lib/api/generated/api.schemas';
@@ -26,19 +25,11 @@ export function OwnGallerySection({ photos }: { photos: GalleryPhotoDetail[] }) 
         title={t('profiles.gallery.title')}
         action={hasPhotos && !isUploading ? manageAction : undefined}
       />
-      <View className="gap-3">
-        {hasPhotos && <GalleryGrid photos={photos} />}
-        {isUploading && (
-          <Notice
-            icon="cloud-upload-outline"
-            tone="info"
-            message={t('profiles.gallery.uploading')}
-          />
-        )}
-        {!hasPhotos && !isUploading && (
-          <SectionPrompt section="gallery" onPress={() => void pickPhotos()} />
-        )}
-      </View>
+      {hasPhotos || isUploading ? (
+        <GalleryGrid photos={photos} pendingUris={pendingUploads.map(({ file }) => file.uri)} />
+      ) : (
+        <SectionPrompt section="gallery" onPress={() => void pickPhotos()} />
+      )}
     </View>
   );
 }

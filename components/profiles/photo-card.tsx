@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { GalleryImage } from '@/components/profiles/gallery-image';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -18,14 +18,7 @@ export function PhotoCard({ url, text, isPlaceholderText, isBusy, onPress }: Pho
   return (
     <View className="w-1/2 p-1.5">
       <Card onPress={onPress} className="grow overflow-hidden p-0">
-        <View className="aspect-[4/3] bg-surface-muted">
-          <Image accessibilityLabel="" source={url} style={StyleSheet.absoluteFill} />
-          {isBusy && (
-            <View className="flex-1 justify-center bg-black/50">
-              <ActivityIndicator aria-hidden color="white" />
-            </View>
-          )}
-        </View>
+        <GalleryImage url={url} isBusy={isBusy} className="aspect-[4/3]" />
         <View className="flex-row gap-1.5 p-2.5">
           <Text
             variant="small"

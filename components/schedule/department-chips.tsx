@@ -1,14 +1,12 @@
-import { View } from 'react-native';
-
 import type { MemberSelectionProps } from '@/components/schedule/member-picker';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipGroup } from '@/components/ui/chip';
 import { groupByDepartment } from '@/lib/crew/departments';
 import { joinDetails } from '@/lib/format/text';
 
 /** Each chip adds or removes all the members of a department. */
 export function DepartmentChips({ crew, memberIds, onChange }: MemberSelectionProps) {
   return (
-    <View className="-my-1 flex-row flex-wrap gap-x-2">
+    <ChipGroup>
       {Array.from(groupByDepartment(crew), ([label, members]) => {
         const departmentMemberIds = members.map(({ id }) => id);
         const otherMemberIds = memberIds.filter((id) => !departmentMemberIds.includes(id));
@@ -25,6 +23,6 @@ export function DepartmentChips({ crew, memberIds, onChange }: MemberSelectionPr
           />
         );
       })}
-    </View>
+    </ChipGroup>
   );
 }

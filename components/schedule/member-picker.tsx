@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, FieldButton } from '@/components/ui/form/field';
+import { Field } from '@/components/ui/form/field';
+import { FieldButton } from '@/components/ui/form/field-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import type { CrewMember } from '@/lib/api/generated/api.schemas';
-import { joinDetails } from '@/lib/format/text';
 import { describeAudience } from '@/lib/schedule/audience';
 
 export interface MemberSelectionProps {
@@ -19,7 +19,8 @@ export function MemberPicker({ crew, memberIds, onChange }: MemberSelectionProps
   const label = t('schedule.editor.members');
   const options = crew.map((member) => ({
     value: member.id,
-    label: joinDetails(member.display_name, member.role_label),
+    label: member.display_name,
+    detail: member.role_label,
     section: member.department_label,
     keywords: member.department_label,
   }));

@@ -16,6 +16,28 @@ export function ShootAbout({ shoot }: { shoot: ShootDetail }) {
   return (
     <>
       <TextSection title={t('shoots.about')} text={shoot.description} />
+      {(safetyNote !== null || hospital !== null) && (
+        <View className="-mt-2">
+          <SectionHeader title={t('shoots.safety')} />{' '}
+          <RowGroup>
+            {safetyNote !== null && (
+              <ListRow
+                leading={<IconTile icon="warning-outline" />}
+                title={t('shoots.safetyNote')}
+                subtitle={safetyNote}
+              />
+            )}
+            {hospital !== null && (
+              <ListRow
+                leading={<IconTile icon="medkit-outline" tone="danger" />}
+                title={t('shoots.nearestHospital')}
+                subtitle={hospital}
+                onPress={() => openMap(hospital)}
+              />
+            )}
+          </RowGroup>
+        </View>
+      )}
       {owner && (
         <View className="-mt-2">
           <SectionHeader title={t('shoots.owner')} />
@@ -23,25 +45,6 @@ export function ShootAbout({ shoot }: { shoot: ShootDetail }) {
             <UserRow user={owner} />
           </RowGroup>
         </View>
-      )}
-      {(safetyNote !== null || hospital !== null) && (
-        <RowGroup>
-          {safetyNote !== null && (
-            <ListRow
-              leading={<IconTile icon="warning-outline" />}
-              title={t('shoots.safetyNote')}
-              subtitle={safetyNote}
-            />
-          )}
-          {hospital !== null && (
-            <ListRow
-              leading={<IconTile icon="medkit-outline" tone="danger" />}
-              title={t('shoots.nearestHospital')}
-              subtitle={hospital}
-              onPress={() => openMap(hospital)}
-            />
-          )}
-        </RowGroup>
       )}
     </>
   );

@@ -66,3 +66,8 @@ export function ChipRow({ children }: { children: ReactNode }) {
     </View>
   );
 }
+
+/** Chips that wrap onto several lines. */
+export function ChipGroup({ children }: { children: ReactNode }) {
+  return <View className="-my-1 flex-row flex-wrap gap-x-2">{children}</View>;
+}

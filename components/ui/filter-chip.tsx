@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
+import { ClearButton } from '@/components/ui/clear-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import type { Option } from '@/lib/forms/option';
 
@@ -16,7 +16,6 @@ interface FilterChipProps {
 
 /** A chip that opens the sheet of one filter. Once the filter is set, its cross clears it. */
 export function FilterChip({ label, valueText, onClear, renderSheet }: FilterChipProps) {
-  const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const isSet = valueText !== undefined;
   return (
@@ -28,14 +27,7 @@ export function FilterChip({ label, valueText, onClear, renderSheet }: FilterChi
         trailingIcon={isSet ? 'close' : 'chevron-down'}
         onPress={() => setIsOpen(true)}
       />
-      {isSet && (
-        <Pressable
-          role="button"
-          aria-label={`${t('common.clear')}, ${label}`}
-          onPress={onClear}
-          className="absolute inset-y-0 right-0 w-11"
-        />
-      )}
+      {isSet && <ClearButton label={label} onPress={onClear} />}
       {isOpen && renderSheet(() => setIsOpen(false))}
     </View>
   );

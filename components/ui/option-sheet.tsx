@@ -11,7 +11,7 @@ import { SelectionIcon } from '@/components/ui/selection-icon';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/feedback/toast-store';
-import { matchesSearch } from '@/lib/format/text';
+import { joinDetails, matchesSearch } from '@/lib/format/text';
 import type { Option } from '@/lib/forms/option';
 
 interface OptionSheetProps {
@@ -46,7 +46,7 @@ function OptionList({
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const matches = options.filter((option) =>
-    matchesSearch(`${option.label} ${option.keywords ?? ''}`, searchText),
+    matchesSearch(joinDetails(option.label, option.detail, option.keywords), searchText),
   );
   const customOption = buildCustomOption?.(searchText.trim());
   if (customOption) matches.push(customOption);
@@ -78,7 +78,7 @@ function OptionList({
       </View>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View className="px-4 pb-3">
-          {matches.map(({ value, label }, index) => {
+          {matches.map(({ value, label, detail }, index) => {
             const isSelected = values.includes(value);
             return (
               <SectionedRow
@@ -90,13 +90,18 @@ function OptionList({
                 <Pressable
                   role={maxCount === 1 ? 'radio' : 'checkbox'}
                   aria-checked={isSelected}
-                  aria-label={label}
+                  aria-label={joinDetails(label, detail)}
                   onPress={() => toggleValue(value)}
                   className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60"
                 >
-                  <Text variant={isSelected ? 'body-strong' : 'body'} className="flex-1">
-                    {label}
-                  </Text>
+                  <View className="flex-1">
+                    <Text variant={isSelected ? 'body-strong' : 'body'}>{label}</Text>
+                    {detail !== undefined && (
+                      <Text variant="small" color="content-muted">
+                        {detail}
+                      </Text>
+                    )}
+                  </View>
                   <SelectionIcon isSelected={isSelected} />
                 </Pressable>
               </SectionedRow>

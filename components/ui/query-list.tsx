@@ -43,7 +43,7 @@ export function QueryList<Item extends { id: string }>({
   const refreshProps = usePullToRefresh(query.refetch);
   return (
     <>
-      {hasBanner && <QueryBanner query={query} className="mx-4 mt-2" />}
+      {hasBanner && <QueryBanner query={query} className="mx-4 mb-1 mt-2" />}
       <FlashList
         ref={ref}
         data={items}

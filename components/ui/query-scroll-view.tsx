@@ -11,7 +11,7 @@ export function QueryScrollView<Data>(props: QueryViewProps<Data>) {
   const refreshProps = usePullToRefresh(props.query.refetch);
   return (
     <>
-      <QueryBanner query={props.query} className="mx-4 mt-2" />
+      <QueryBanner query={props.query} className="mx-4 mb-1 mt-2" />
       <ScrollView
         refreshControl={<RefreshControl {...refreshProps} />}
         contentContainerStyle={{

@@ -80,14 +80,23 @@ export function Sheet({
       className={isTall ? 'flex-1' : ''}
       style={{ paddingBottom: insets.bottom + 16 }}
     >
-      <View className="flex-row items-start gap-2 pb-3 pl-4 pr-2">
-        <View className="flex-1 pt-2">
-          <Text role="heading" variant="title">
+      <View className="px-4 pb-3">
+        <View className="-mr-2 flex-row items-start gap-2">
+          <Text role="heading" variant="title" className="flex-1 py-2">
             {title}
           </Text>
-          {subtitle !== undefined && <Text color="content-muted">{subtitle}</Text>}
+          <IconButton
+            variant="plain"
+            icon="close"
+            label={t('common.close')}
+            onPress={requestClose}
+          />
         </View>
-        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={requestClose} />
+        {subtitle !== undefined && (
+          <Text color="content-muted" className="-mt-1.5">
+            {subtitle}
+          </Text>
+        )}
       </View>
       <View className={isTall ? 'flex-1' : 'gap-3 px-4'}>{children}</View>
     </View>

@@ -31,25 +31,30 @@ export function SkeletonBlock({ className }: { className: string }) {
   return <View className={mergeClassNames('rounded-badge bg-surface-muted', className)} />;
 }
 
-interface SkeletonRowsProps {
-  rowCount?: number;
+interface SkeletonRowProps {
   leadingClassName?: string;
+}
+
+export function SkeletonRow({ leadingClassName = 'size-11 rounded-thumbnail' }: SkeletonRowProps) {
+  return (
+    <View className="flex-row items-center gap-3 py-3">
+      <SkeletonBlock className={leadingClassName} />
+      <View className="flex-1 gap-2">
+        <SkeletonBlock className="h-4 w-3/5" />
+        <SkeletonBlock className="h-3 w-2/5" />
+      </View>
+    </View>
+  );
 }
 
 export function SkeletonRows({
   rowCount = 4,
-  leadingClassName = 'size-11 rounded-thumbnail',
-}: SkeletonRowsProps) {
+  ...rowProps
+}: SkeletonRowProps & { rowCount?: number }) {
   return (
     <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-3 py-3">
-          <SkeletonBlock className={leadingClassName} />
-          <View className="flex-1 gap-2">
-            <SkeletonBlock className="h-4 w-3/5" />
-            <SkeletonBlock className="h-3 w-2/5" />
-          </View>
-        </View>
+        <SkeletonRow key={index} {...rowProps} />
       ))}
     </RowGroup>
   );

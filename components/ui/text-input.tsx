@@ -11,6 +11,23 @@ import { fontFamilies, typography } from '@/theme.config';
 
 type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
+const BASE_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  paddingHorizontal: 0,
+  fontFamily: fontFamilies.inter,
+  fontSize: typography.body.size,
+};
+// A line height would misalign it on iOS.
+const SINGLE_LINE_STYLE = { minHeight: 46, paddingVertical: 12 };
+// A margin, because scrolled text shows through padding and would touch the frame.
+const MULTILINE_STYLE = {
+  minHeight: 96,
+  marginVertical: 12,
+  paddingVertical: 0,
+  lineHeight: typography.body.lineHeight,
+};
+
 /** A themed input without a frame. In a sheet it uses the input that moves the sheet above the keyboard. */
 export function TextInput(props: TextInputProps) {
   const colors = useColors();
@@ -23,18 +40,11 @@ export function TextInput(props: TextInputProps) {
       placeholderTextColor={colors['content-muted']}
       maxFontSizeMultiplier={MAX_FONT_SCALES.default}
       textAlignVertical={props.multiline ? 'top' : 'center'}
-      style={{
-        flex: 1,
-        minWidth: 0,
-        minHeight: props.multiline ? 120 : 46,
-        paddingVertical: 12,
-        paddingHorizontal: 0,
-        color: colors.content,
-        fontFamily: fontFamilies.inter,
-        fontSize: typography.body.size,
-        // A line height misaligns a single-line input on iOS.
-        lineHeight: props.multiline ? typography.body.lineHeight : undefined,
-      }}
+      style={[
+        BASE_STYLE,
+        props.multiline ? MULTILINE_STYLE : SINGLE_LINE_STYLE,
+        { color: colors.content },
+      ]}
       {...props}
     />
   );

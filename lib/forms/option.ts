@@ -2,7 +2,9 @@
 export interface Option {
   value: string;
   label: string;
+  /** A second line under the label. */
+  detail?: string;
   section: string;
-  /** Searched along with the label. */
+  /** Searched along with the label and the detail. */
   keywords?: string;
 }

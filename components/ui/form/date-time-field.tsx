@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { type ControlledFieldProps, Field, FieldButton } from '@/components/ui/form/field';
-import { IconButton } from '@/components/ui/icon-button';
+import { ClearButton } from '@/components/ui/clear-button';
+import { type ControlledFieldProps, Field } from '@/components/ui/form/field';
+import { FieldButton } from '@/components/ui/form/field-button';
 import { Sheet } from '@/components/ui/sheet';
 import { useServices } from '@/lib/device/services';
 import { formatDate } from '@/lib/format/dates';
@@ -15,6 +16,9 @@ import {
   serializeWallClock,
   type WallClockMode,
 } from '@/lib/format/wall-clock';
+
+const MODE_ICONS = { date: 'calendar-clear-outline', time: 'time-outline' } as const;
+const DEFAULT_TIME = '08:00';
 
 interface DateTimeFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values> {
   /** The form value is 'yyyy-MM-dd' or 'HH:mm', and '' until chosen. */
@@ -37,6 +41,7 @@ export function DateTimeField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const [sheetDate, setSheetDate] = useState<Date | null>(null);
   const value: string = field.value;
+  const canClear = isClearable && value !== '';
 
   function commitDate(date: Date): void {
     field.onChange(serializeWallClock(date, mode));
@@ -45,7 +50,7 @@ export function DateTimeField<Values extends FieldValues>({
 
   function openPicker(): void {
     const date = parseWallClock(
-      value || suggestedValue || (mode === 'date' ? getToday() : '08:00'),
+      value || suggestedValue || (mode === 'date' ? getToday() : DEFAULT_TIME),
       mode,
     );
     if ('openDialog' in dateTimePicker)
@@ -55,25 +60,16 @@ export function DateTimeField<Values extends FieldValues>({
 
   return (
     <Field {...fieldProps} focusRef={field.ref} error={fieldState.error?.message}>
-      <View className="flex-row items-center">
-        <View className="flex-1">
-          <FieldButton
-            label={fieldProps.label}
-            valueText={value && mode === 'date' ? formatDate(value) : value}
-            placeholder={t('common.choose')}
-            icon={mode === 'date' ? 'calendar-clear-outline' : 'time-outline'}
-            hasError={fieldState.invalid}
-            onPress={openPicker}
-          />
-        </View>
-        {isClearable && value !== '' && (
-          <IconButton
-            variant="plain"
-            icon="close-circle"
-            label={t('common.clear')}
-            onPress={() => field.onChange('')}
-          />
-        )}
+      <View>
+        <FieldButton
+          label={fieldProps.label}
+          valueText={value && mode === 'date' ? formatDate(value) : value}
+          placeholder={t('common.choose')}
+          icon={canClear ? 'close-circle' : MODE_ICONS[mode]}
+          hasError={fieldState.invalid}
+          onPress={openPicker}
+        />
+        {canClear && <ClearButton label={fieldProps.label} onPress={() => field.onChange('')} />}
       </View>
       {sheetDate && 'InlinePicker' in dateTimePicker && (
         <Sheet title={fieldProps.label} hasWheel onClose={() => setSheetDate(null)}>

@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { type ControlledFieldProps, Field, FieldButton } from '@/components/ui/form/field';
+import { type ControlledFieldProps, Field } from '@/components/ui/form/field';
+import { FieldButton } from '@/components/ui/form/field-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
+import { Text } from '@/components/ui/text';
 import type { Option } from '@/lib/forms/option';
 
 interface OptionFieldProps<Values extends FieldValues> extends ControlledFieldProps<Values> {
@@ -40,7 +43,9 @@ export function OptionField<Values extends FieldValues>({
         icon="chevron-down"
         hasError={fieldState.invalid}
         onPress={() => setIsOpen(true)}
-      />
+      >
+        {isMultiple && labels.length > 0 && <OptionTags labels={labels} />}
+      </FieldButton>
       {isOpen && (
         <OptionSheet
           title={fieldProps.label}
@@ -52,5 +57,17 @@ export function OptionField<Values extends FieldValues>({
         />
       )}
     </Field>
+  );
+}
+
+function OptionTags({ labels }: { labels: string[] }) {
+  return (
+    <View className="-ml-1.5 flex-row flex-wrap gap-1.5 py-0.5">
+      {labels.map((label) => (
+        <View key={label} className="max-w-full rounded-badge bg-surface-muted px-2.5 py-[7px]">
+          <Text variant="small-strong">{label}</Text>
+        </View>
+      ))}
+    </View>
   );
 }

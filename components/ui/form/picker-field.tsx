@@ -5,12 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import {
-  type ControlledFieldProps,
-  Field,
-  FieldButton,
-  FieldValue,
-} from '@/components/ui/form/field';
+import { type ControlledFieldProps, Field } from '@/components/ui/form/field';
+import { FieldButton, FieldValue } from '@/components/ui/form/field-button';
 import { Sheet } from '@/components/ui/sheet';
 import { useColors } from '@/hooks/theme/use-colors';
 

@@ -3,7 +3,8 @@ import { type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { type TextInputProps, View } from 'react-native';
 
-import { type ControlledFieldProps, Field, FieldFrame } from '@/components/ui/form/field';
+import { type ControlledFieldProps, Field } from '@/components/ui/form/field';
+import { FieldFrame } from '@/components/ui/form/field-frame';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { TextInput } from '@/components/ui/text-input';
