@@ -18,6 +18,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   // A cold run transforms React Native inside the first test of each worker.
   testTimeout: 300_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
