@@ -8,7 +8,9 @@ import type { Services } from '@/lib/device/services';
 import { showToast } from '@/lib/feedback/toast-store';
 
 const TOKEN_KEY = 'tokens';
+const DENY_PERMISSIONS_KEY = 'deny-permissions';
 
+const readPermission = () => Promise.resolve(localStorage.getItem(DENY_PERMISSIONS_KEY) === null);
 const pickImages = (maxCount: number) => pickBrowserFiles('image/*', maxCount > 1);
 
 export const browserServices: Services = {
@@ -19,11 +21,15 @@ export const browserServices: Services = {
   fileExport: browserFileExport,
   fileStorage: browserFileStorage,
   imagePicker: {
-    requestAccess: () => Promise.resolve(true),
+    requestAccess: readPermission,
     pickImages,
     pickOriginalImages: pickImages,
   },
-  localNotifications: toastNotifications,
+  localNotifications: {
+    ...toastNotifications,
+    hasPermission: readPermission,
+    requestPermission: readPermission,
+  },
   networkStatus: {
     subscribe: (listener) => {
       const reportStatus = () => listener(navigator.onLine);

@@ -40,6 +40,18 @@ test('401 is retried with a refreshed token', async () => {
   expect(fileStorage.downloadFile.mock.lastCall[0].headers.Authorization).toBe('Bearer access-2');
 });
 
+test('401 is not retried as another account', async () => {
+  mockRefusal('get', '/permit', 404);
+  fileStorage.downloadFile.mockImplementationOnce(async () => {
+    storeTokens({ ...TOKENS, account_id: 'user-luc' });
+    throw new DownloadStatusError(401);
+  });
+
+  await expect(savePermit()).rejects.toThrow();
+
+  expect(fileStorage.downloadFile).toHaveBeenCalledTimes(1);
+});
+
 test("refusal rejects with the server's message", async () => {
   mockRefusal('get', '/permit', 404, { message: 'This document was deleted.' });
   fileStorage.downloadFile.mockRejectedValue(new DownloadStatusError(404));

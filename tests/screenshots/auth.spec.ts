@@ -21,4 +21,7 @@ test('profile setup', async ({ openApp, t }) => {
   await openField(page, t('profiles.fields.trades'));
   await page.getByRole('checkbox').nth(2).click();
   await captureScreen(page, 'auth/trade-sheet');
+
+  await page.getByRole('searchbox').fill('astronaut');
+  await captureScreen(page, 'auth/trade-sheet-no-match');
 });

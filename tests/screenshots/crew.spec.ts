@@ -62,3 +62,9 @@ test('crew of a new shoot', async ({ openApp, t }) => {
   await findText(page, roleLabel).waitFor();
   await captureScreen(page, 'crew/longest-values');
 });
+
+test('crew as a visitor', async ({ openApp, t }) => {
+  const page = await openApp(await createUser(), CREW_PATH);
+  await findText(page, t('shoots.crewOnly')).waitFor();
+  await captureScreen(page, 'crew/visitor');
+});

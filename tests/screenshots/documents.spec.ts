@@ -89,3 +89,10 @@ test('documents without a response', async ({ openApp }) => {
     await findText(page, shoot.title).waitFor();
   });
 });
+
+test('shoot without documents, as a member', async ({ openApp, t }) => {
+  const path = `/shoot/${getSeedShootId('winter_pasture')}?tab=documents`;
+  const page = await openApp(await signInSeedUser('maelle'), path);
+  await findText(page, t('documents.empty.memberMessage')).waitFor();
+  await captureScreen(page, 'documents/empty-member');
+});

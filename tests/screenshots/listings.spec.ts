@@ -4,7 +4,13 @@ import { callApi, createShoot, createUser } from '@/tests/e2e/support/api';
 import { clickButton, fillField, findText, pickDateTime } from '@/tests/e2e/support/interactions';
 import { createPosition } from '@/tests/e2e/support/positions';
 import { captureQueryStates } from '@/tests/screenshots/query-states';
-import { buildLongText, captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
+import {
+  buildLongText,
+  captureScreen,
+  signInSeedUser,
+  test,
+  UNMATCHED_TRADE,
+} from '@/tests/screenshots/support';
 
 const OPEN_LISTING = /^Gaffer, second unit/;
 
@@ -92,8 +98,7 @@ test('listing with the longest values', async ({ openApp, t }) => {
     title: buildLongText(80),
     description: buildLongText(2000),
     day_rate: '12345.50',
-    // No seeded user is alerted to this trade, so the other captures stay unchanged.
-    trade: 'foley_artist',
+    trade: UNMATCHED_TRADE,
   });
   const page = await openApp(await createUser());
   const card = page.getByRole('button', { name: position.title }).first();

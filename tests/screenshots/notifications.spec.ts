@@ -3,7 +3,13 @@ import { callApi, createShoot, createUser } from '@/tests/e2e/support/api';
 import { clickButton, findText } from '@/tests/e2e/support/interactions';
 import { createApplication, createPosition } from '@/tests/e2e/support/positions';
 import { captureQueryStates } from '@/tests/screenshots/query-states';
-import { buildLongText, captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
+import {
+  buildLongText,
+  captureScreen,
+  signInSeedUser,
+  test,
+  UNMATCHED_TRADE,
+} from '@/tests/screenshots/support';
 
 test('notifications', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/notifications');
@@ -31,7 +37,7 @@ test('notification with the longest values', async ({ openApp, t }) => {
   const shoot = await createShoot(owner, { title: buildLongText(80) });
   const position = await createPosition(owner, shoot, {
     title: buildLongText(80),
-    trade: 'foley_artist',
+    trade: UNMATCHED_TRADE,
   });
   const application = await createApplication(applicant, position);
   await callApi(owner, 'POST', `/applications/${application.id}/accept`);

@@ -10,6 +10,7 @@ import {
   getSeedShootId,
   signInSeedUser,
   test,
+  UNMATCHED_TRADE,
 } from '@/tests/screenshots/support';
 
 function buildTabPath(shootId: string) {
@@ -59,7 +60,7 @@ for (const [name, shootKey, positionTitle] of [
 
 test('positions without content', async ({ openApp, t }) => {
   const owner = await createUser();
-  const draft = await createDraft(owner);
+  const draft = await createDraft(owner, { title: 'Low Tide' });
   const page = await openApp(owner, 'about:blank');
   await captureQueryStates(page, 'positions/list', '**/positions?*', async () => {
     await page.goto(buildTabPath(draft.id));
@@ -74,10 +75,10 @@ test('positions without content', async ({ openApp, t }) => {
 
 test('applicant with the longest values', async ({ openApp, t }) => {
   const owner = await createUser();
-  const shoot = await createShoot(owner);
+  const shoot = await createShoot(owner, { title: buildLongText(80) });
   const position = await createPosition(owner, shoot, {
     title: buildLongText(80),
-    trade: 'foley_artist',
+    trade: UNMATCHED_TRADE,
     day_rate: '99999999.99',
     headcount: 50,
   });

@@ -72,7 +72,7 @@ test('new entry', async ({ openApp, t }) => {
 
 test('entry that someone else changes', async ({ openApp, t }) => {
   const owner = await createUser();
-  const draft = await createDraft(owner);
+  const draft = await createDraft(owner, { title: 'Low Tide' });
   const entry = await createEntry(owner, draft);
   const page = await openApp(owner, `/shoot/${draft.id}?tab=schedule`);
   await clickButton(page, /^08:00/);
@@ -89,7 +89,10 @@ test('entry that someone else changes', async ({ openApp, t }) => {
 
 test('year-long shoot with the longest values', async ({ openApp }) => {
   const owner = await createUser();
-  const draft = await createDraft(owner, { end_date: formatRelativeDate(365) });
+  const draft = await createDraft(owner, {
+    title: buildLongText(80),
+    end_date: formatRelativeDate(365),
+  });
   const entry = { date: formatRelativeDate(300), is_call: false };
   await createEntry(owner, draft, { ...entry, call_time: null, location: null, note: 'Travel' });
   await createEntry(owner, draft, {
@@ -106,7 +109,7 @@ test('year-long shoot with the longest values', async ({ openApp }) => {
 
 test('schedule without content', async ({ openApp, t }) => {
   const owner = await createUser();
-  const draft = await createDraft(owner);
+  const draft = await createDraft(owner, { title: 'Low Tide' });
   const page = await openApp(await addMember(owner, draft), 'about:blank');
   await captureQueryStates(page, 'schedule/day', /\/schedule\?/, async () => {
     await page.goto(`/shoot/${draft.id}?tab=schedule`);

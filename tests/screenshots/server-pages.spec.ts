@@ -20,6 +20,9 @@ test('listing page', async ({ page }) => {
   const { items } = await callApi(await signInSeedUser('maelle'), 'GET', '/listings?sort=day_rate');
   await page.goto(`${API_URL}/listing/${items[0].id}`);
   await captureScreen(page, 'server-pages/listing');
+
+  await page.goto(`${API_URL}/listing/unknown`);
+  await captureScreen(page, 'server-pages/listing-unavailable');
 });
 
 test('page behind the button of a notification mail', async ({ page }) => {

@@ -24,3 +24,9 @@ test('policies', async ({ openApp, t }) => {
     await clickButton(page, t('common.back'));
   }
 });
+
+test('clearing offline documents', async ({ openApp, t }) => {
+  const page = await openApp(await signInSeedUser('maelle'), '/settings');
+  await clickButton(page, t('offline.clear.action'));
+  await captureScreen(page, 'settings/clear-offline-documents');
+});

@@ -49,6 +49,7 @@ test('shoot editor', async ({ openApp, t }) => {
 
 for (const [role, userKey, shootKey] of [
   ['owner', 'ines', 'last_keeper'],
+  ['editor', 'tom', 'last_keeper'],
   ['member', 'maelle', 'last_keeper'],
   ['visitor', 'maelle', 'granite'],
   ['wrapped', 'paul', 'winter_pasture'],
@@ -105,4 +106,15 @@ test('unavailable shoot', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), `/shoot/${randomUUID()}`);
   await findText(page, t('common.goneTitle')).waitFor();
   await captureScreen(page, 'shoots/unavailable');
+});
+
+test('overview with a collapsed cover', async ({ openApp, t }) => {
+  const page = await openApp(
+    await signInSeedUser('ines'),
+    `/shoot/${getSeedShootId('last_keeper')}`,
+  );
+  await findText(page, t('shoots.tasks.callSheetHint')).waitFor();
+  await findText(page, t('shoots.owner')).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'The Last Keeper' }).nth(1).waitFor();
+  await captureScreen(page, 'shoots/overview-scrolled');
 });

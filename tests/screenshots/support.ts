@@ -10,6 +10,9 @@ import seedLogin from '@/server/dev/seed/data/login.json';
 import { callApi } from '@/tests/e2e/support/api';
 import { test as e2eTest } from '@/tests/e2e/support/fixtures';
 
+/** No seeded user is alerted to this trade, so their notifications stay unchanged. */
+export const UNMATCHED_TRADE = 'foley_artist';
+
 export const test = e2eTest.extend({
   /** Translates in the project's language, so that one test drives every variant. */
   t: async ({ locale }, provide) => {
@@ -43,6 +46,10 @@ export function buildLongText(length: number) {
   return 'Intermittente exceptionnellement disponible à Saint-Rémy '.repeat(60).slice(0, length);
 }
 
+export function buildCapturePath(name: string, extension: string) {
+  return `screenshots/${name}.${test.info().project.name}.${extension}`;
+}
+
 /** Writes screenshots/<name>.<variant>.png and fails on a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
   // A Modal gets its role only when its opening animation ends.
@@ -54,7 +61,7 @@ export async function captureScreen(page: Page, name: string, { isLoading = fals
   );
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   await page.screenshot({
-    path: `screenshots/${name}.${test.info().project.name}.png`,
+    path: buildCapturePath(name, 'png'),
     animations: 'disabled',
   });
   const seriousViolations = violations

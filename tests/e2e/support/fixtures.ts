@@ -2,6 +2,9 @@ import { type Page, test as baseTest } from '@playwright/test';
 
 type OpenApp = (user, path?: string, contextOptions?: object) => Promise<Page>;
 
+// Chromium logs every refused or aborted request.
+const NETWORK_FAILURE = /^(Failed to load resource|WebSocket connection to)/;
+
 export const test = baseTest.extend<{ openApp: OpenApp }>({
   /** Opens the app on a new "phone", signed in as `user` unless it is null. */
   openApp: async ({ browser, baseURL }, provide) => {
@@ -16,6 +19,10 @@ export const test = baseTest.extend<{ openApp: OpenApp }>({
       await context.route(/^https:/, (route) => route.abort());
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error));
+      page.on('console', (message) => {
+        const isProblem = ['warning', 'error'].includes(message.type());
+        if (isProblem && !NETWORK_FAILURE.test(message.text())) pageErrors.push(message.text());
+      });
       await page.goto(path);
       return page;
     });
