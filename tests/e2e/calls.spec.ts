@@ -26,11 +26,11 @@ test('confirmation appears live for the owner', async ({ openApp }) => {
   const { owner, shoot, gaffer } = await createCalledShoot();
   await sendCall(owner, shoot);
   const ownerPage = await openApp(owner, `/shoot/${shoot.id}`);
-  await findText(ownerPage, '0 of 2 confirmed').waitFor();
+  await findText(ownerPage, '1 of 2 confirmed').waitFor();
 
   await clickButton(await openApp(gaffer, '/my-shoots'), 'Confirm call');
 
-  await expect(findText(ownerPage, '1 of 2 confirmed')).toBeVisible();
+  await expect(findText(ownerPage, '2 of 2 confirmed')).toBeVisible();
 });
 
 test('second change clears the confirmation', async ({ openApp }) => {
@@ -41,11 +41,11 @@ test('second change clears the confirmation', async ({ openApp }) => {
   const gafferPage = await openApp(gaffer, '/my-shoots');
   await clickButton(gafferPage, 'Confirm call');
   const ownerPage = await openApp(owner, `/shoot/${shoot.id}`);
-  await findText(ownerPage, '1 of 2 confirmed').waitFor();
+  await findText(ownerPage, '2 of 2 confirmed').waitFor();
 
   await updateEntry(owner, changedEntry, { call_time: '06:00' });
 
-  await expect(findText(ownerPage, '0 of 2 confirmed')).toBeVisible();
+  await expect(findText(ownerPage, '1 of 2 confirmed')).toBeVisible();
   await expect(findText(gafferPage, 'Was 06:30')).toBeVisible();
   await expect(gafferPage.getByRole('button', { name: 'Confirm call' })).toBeVisible();
 });
@@ -80,5 +80,5 @@ test("member confirms from the mail's page without signing in", async ({ openApp
 
   await expect(page.getByRole('heading', { name: 'Call confirmed' })).toBeVisible();
   const ownerPage = await openApp(owner, `/shoot/${shoot.id}`);
-  await expect(findText(ownerPage, '1 of 2 confirmed')).toBeVisible();
+  await expect(findText(ownerPage, '2 of 2 confirmed')).toBeVisible();
 });
