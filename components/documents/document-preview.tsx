@@ -17,6 +17,7 @@ export function DocumentPreview({ photo }: { photo: ShootDocument }) {
     <View className="flex-1 justify-center px-4">
       {uri !== null && (
         <Image
+          accessible
           accessibilityLabel={photo.name}
           source={{ uri }}
           contentFit="contain"

@@ -14,6 +14,7 @@ export function PhotoViewer<Photo extends PagerPhoto & { source: ImageSource | s
       {...props}
       renderPhoto={({ source, caption }) => (
         <Image
+          accessible
           accessibilityLabel={caption ?? t('common.photoViewer.photo')}
           source={source}
           contentFit="contain"

@@ -4,7 +4,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Pressable,
+  StyleSheet,
+  type Text as NativeText,
+  View,
+} from 'react-native';
 import { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -72,6 +78,13 @@ export function Sheet({
     [],
   );
 
+  const titleRef = useRef<NativeText>(null);
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
+
   const content = (
     <View
       role="dialog"
@@ -82,7 +95,7 @@ export function Sheet({
     >
       <View className="px-4 pb-3">
         <View className="-mr-2 flex-row items-start gap-2">
-          <Text role="heading" variant="title" className="flex-1 py-2">
+          <Text ref={titleRef} role="heading" variant="title" className="flex-1 py-2">
             {title}
           </Text>
           <IconButton
@@ -105,6 +118,7 @@ export function Sheet({
   return (
     <Overlay exiting={FadeOut.duration(150)} onRequestClose={requestClose}>
       <BottomSheet
+        onChange={focusTitle}
         onClose={onClose}
         // Otherwise a screen reader treats the whole sheet as one element.
         accessible={false}

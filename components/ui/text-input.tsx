@@ -1,12 +1,12 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import type { ComponentType, Ref } from 'react';
+import { type ComponentType, type Ref, use } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 
 import { MAX_FONT_SCALES } from '@/constants/accessibility';
-import { useColors } from '@/hooks/theme/use-colors';
+import { ColorSchemeContext, useColors } from '@/hooks/theme/use-colors';
 import { fontFamilies, typography } from '@/theme.config';
 
 type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
@@ -38,6 +38,9 @@ export function TextInput(props: TextInputProps) {
   return (
     <Input
       placeholderTextColor={colors['content-muted']}
+      cursorColor={colors['accent-content']}
+      selectionHandleColor={colors['accent-content']}
+      keyboardAppearance={use(ColorSchemeContext)}
       maxFontSizeMultiplier={MAX_FONT_SCALES.default}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={[

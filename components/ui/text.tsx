@@ -1,4 +1,9 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { Ref } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import { MAX_FONT_SCALES } from '@/constants/accessibility';
 import type { ColorName } from '@/constants/theme';
@@ -25,6 +30,7 @@ const LARGE_VARIANTS: TextVariant[] = ['time', 'display', 'title'];
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({
@@ -35,8 +41,11 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <NativeText
+      // React Native does not measure mounted text again when the system text size changes.
+      key={fontScale}
       maxFontSizeMultiplier={
         MAX_FONT_SCALES[LARGE_VARIANTS.includes(variant) ? 'compact' : 'default']
       }

@@ -1,7 +1,9 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+// react-native-web has no way to move a screen reader's focus.
+Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => undefined });
 
 // Fields draw their own focus border, and the switch takes the size that it has on a phone.
 // Only TalkBack needs the invisible picker to have an opacity above 0.

@@ -44,8 +44,15 @@ export function FormScreen<Values extends FieldValues>({
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const canGoBack = navigation.canGoBack();
 
-  usePreventRemove(isDirty && !isSubmitSuccessful && !hasDraft, ({ data }) =>
+  const hasUnsavedChanges = isDirty && !isSubmitSuccessful && !hasDraft;
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
     confirmDiscard(() => navigation.dispatch(data.action)),
+  );
+
+  // iOS can freeze if a modal is presented while it restores a screen that was swiped away.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !hasUnsavedChanges }),
+    [navigation, hasUnsavedChanges],
   );
 
   const leaveScreen = useEffectEvent(() => {
