@@ -12,9 +12,8 @@ import { PickerField } from '@/components/ui/form/picker-field';
 import { TextField } from '@/components/ui/form/text-field';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useCatalogOptions } from '@/hooks/catalog/use-catalog-options';
-import { useFormSubmit } from '@/hooks/forms/use-form-submit';
 import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
-import { useSaveShoot } from '@/hooks/shoots/use-save-shoot';
+import { useShootFormSubmit } from '@/hooks/shoots/use-shoot-form-submit';
 import { type ShootDetail, Visibility } from '@/lib/api/generated/api.schemas';
 import { limits } from '@/lib/api/generated/limits';
 import { buildShootFormValues, shootFormSchema } from '@/lib/shoots/shoot-form';
@@ -38,7 +37,7 @@ export function ShootForm({ shootId, savedShoot, onSaved }: ShootFormProps) {
   });
   const { control } = form;
   const startDate = useWatch({ control, name: 'start_date' });
-  const submitForm = useFormSubmit(form, useSaveShoot(shootId, savedShoot).mutateAsync);
+  const submitForm = useShootFormSubmit(form, shootId, savedShoot);
   const visibilityOptions = Object.values(Visibility).map((value) => ({
     value,
     label: t(`shoots.visibilities.${value}`),

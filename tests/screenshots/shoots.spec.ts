@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createDraft, createUser } from '@/tests/e2e/support/api';
+import { createDraft, createUser, formatRelativeDate } from '@/tests/e2e/support/api';
 import { clickButton, fillField, findText, pickDateTime } from '@/tests/e2e/support/interactions';
 import { captureQueryStates } from '@/tests/screenshots/query-states';
 import {
@@ -117,4 +117,18 @@ test('overview with a collapsed cover', async ({ openApp, t }) => {
   await findText(page, t('shoots.owner')).scrollIntoViewIfNeeded();
   await page.getByRole('heading', { name: 'The Last Keeper' }).nth(1).waitFor();
   await captureScreen(page, 'shoots/overview-scrolled');
+});
+
+test('editor of a published shoot', async ({ openApp, t }) => {
+  const page = await openApp(
+    await signInSeedUser('ines'),
+    `/shoot/${getSeedShootId('last_keeper')}`,
+  );
+  await clickButton(page, t('shoots.menu'));
+  await clickButton(page, t('shoots.editShoot'));
+  await captureScreen(page, 'shoots/editor-saved');
+
+  await pickDateTime(page, t('shoots.editor.endDate'), formatRelativeDate(-1));
+  await clickButton(page, t('common.save'));
+  await captureScreen(page, 'shoots/editor-past-end');
 });

@@ -20,6 +20,19 @@ async function submitValidDraft() {
   await pressButton('Save draft');
 }
 
+/** Resolves to the mock of the update request. */
+async function savePastEndDate(status: 'draft' | 'published') {
+  const shoot = buildShoot({ status, start_date: '2020-03-08' });
+  mockRoute('get', '/shoots/shoot-1', shoot);
+  const onUpdate = mockRoute('patch', '/shoots/shoot-1', shoot);
+  await renderApp('/shoot/shoot-1');
+  await pressButton('Shoot options');
+  await pressButton('Edit shoot');
+  await pickDateTime('Ends', '2020-03-19');
+  await pressButton('Save');
+  return onUpdate;
+}
+
 test('saving sends the entered values', async () => {
   const onCreate = mockRoute('post', '/shoots', buildShoot());
   await openEditor();
@@ -85,4 +98,19 @@ test('denied photo access offers to open Settings', async () => {
   await pressButton('Open Settings');
 
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('past end date of a published shoot is saved only after confirmation', async () => {
+  const onUpdate = await savePastEndDate('published');
+  expect(onUpdate).not.toHaveBeenCalled();
+
+  await pressButton('Save and wrap');
+
+  expect(await screen.findByText('Shoot saved')).toBeOnTheScreen();
+});
+
+test('past end date of a draft is saved at once', async () => {
+  await savePastEndDate('draft');
+
+  expect(await screen.findByText('Shoot saved')).toBeOnTheScreen();
 });
