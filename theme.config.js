@@ -4,6 +4,7 @@ module.exports = {
     background: { light: '#F6F5F1', dark: '#0B0E17' },
     surface: { light: '#FFFFFF', dark: '#151A28' },
     'surface-muted': { light: '#ECEAE4', dark: '#232A3D' },
+    'surface-raised': { light: '#FFFFFF', dark: '#3D4666' },
     hero: { light: '#141A2E', dark: '#1E2742' },
     content: { light: '#141A2E', dark: '#F2F1EC' },
     'content-muted': { light: '#5B6275', dark: '#A0A7B9' },

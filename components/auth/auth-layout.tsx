@@ -12,6 +12,7 @@ import { Scrim } from '@/components/ui/scrim';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
 import { WELCOME_ILLUSTRATION } from '@/constants/covers';
+import { useIsNarrowScreen } from '@/hooks/theme/use-is-narrow-screen';
 
 interface AuthLayoutProps {
   title: string;
@@ -24,6 +25,7 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLayoutProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   return (
     <ThemeScope scheme="dark" className="flex-1 bg-background">
       <StatusBar style="light" />
@@ -42,9 +44,13 @@ export function AuthLayout({ title, subtitle, hasBackButton, children }: AuthLay
             )}
             <Text variant="heading">{t('common.appName')}</Text>
           </View>
-          <View className="gap-1.5 px-4 pt-20">
+          <View className={`gap-1.5 px-4 ${isNarrow ? 'pt-14' : 'pt-20'}`}>
             <Scrim variant="fade-out" />
-            <Text role="heading" variant="display" className="text-[34px]/[38px]">
+            <Text
+              role="heading"
+              variant="display"
+              className={isNarrow ? 'text-[26px]/[30px]' : 'text-[34px]/[38px]'}
+            >
               {title}
             </Text>
             <Text color="content-muted">{subtitle}</Text>

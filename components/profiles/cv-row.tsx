@@ -15,17 +15,15 @@ export function CvRow({ item, onPress }: { item: CvItem; onPress?: () => void })
       title={item.title}
       subtitle={joinDetails(item.role, t(`common.genres.${item.genre}`), String(item.year))}
       leading={<CvThumbnail item={item} />}
-      trailing={
-        item.cvEntry && (
-          <View>
-            {item.cvEntry.is_hidden ? (
-              <Badge icon="eye-off-outline" label={t('profiles.cv.hidden')} />
-            ) : (
-              <Badge tone="success" label={t('shoots.statuses.wrapped')} />
-            )}
-          </View>
-        )
+      badge={
+        item.cvEntry &&
+        (item.cvEntry.is_hidden ? (
+          <Badge icon="eye-off-outline" label={t('profiles.cv.hidden')} />
+        ) : (
+          <Badge tone="success" label={t('shoots.statuses.wrapped')} />
+        ))
       }
+      trailing={null}
       onPress={onPress}
     />
   );

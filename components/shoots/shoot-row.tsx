@@ -26,7 +26,7 @@ export function ShootRow({ shoot }: { shoot: MyShoot }) {
           className="size-[52px] rounded-thumbnail"
         />
       }
-      trailing={isShootActive(shoot) ? <ProgressBadge shoot={shoot} /> : undefined}
+      badge={isShootActive(shoot) && <ProgressBadge shoot={shoot} />}
       onPress={() => navigation.navigate('Shoot', { shootId: shoot.id })}
     />
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ColorName } from '@/constants/theme';
+import { useIsNarrowScreen } from '@/hooks/theme/use-is-narrow-screen';
 
 const ROW_CLASSES = 'min-h-[52px] flex-row items-center gap-3 py-3';
 
@@ -14,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Defaults to a chevron if the row is pressable. It must not be a control in that case. */
   trailing?: ReactNode;
+  /** Replaces `trailing`, or goes under the text on a narrow screen. */
+  badge?: ReactNode;
   onPress?: () => void;
 }
 
@@ -22,9 +25,11 @@ export function ListRow({
   titleColor,
   subtitle,
   leading,
+  badge,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="content-muted" />,
 }: ListRowProps) {
+  const isNarrow = useIsNarrowScreen();
   const content = (
     <>
       {leading}
@@ -37,8 +42,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isNarrow && badge && <View className="mt-1 flex-row">{badge}</View>}
       </View>
-      {trailing}
+      {(!isNarrow && badge) || trailing}
     </>
   );
   if (!onPress) return <View className={ROW_CLASSES}>{content}</View>;

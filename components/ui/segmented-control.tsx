@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             <View
               className={mergeClassNames(
                 'grow justify-center rounded-[11px] px-1.5 py-1',
-                isSelected ? 'bg-surface' : 'bg-surface-muted',
+                isSelected ? 'bg-surface-raised' : 'bg-surface-muted',
               )}
             >
               <Text

@@ -95,7 +95,13 @@ export function Sheet({
     >
       <View className="px-4 pb-3">
         <View className="-mr-2 flex-row items-start gap-2">
-          <Text ref={titleRef} role="heading" variant="title" className="flex-1 py-2">
+          <Text
+            ref={titleRef}
+            role="heading"
+            variant="title"
+            numberOfLines={3}
+            className="flex-1 py-2"
+          >
             {title}
           </Text>
           <IconButton

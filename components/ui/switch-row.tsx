@@ -14,7 +14,8 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
-  const trackColor = { true: PALETTES.light.success, false: useColors()['content-muted'] };
+  // The dark scheme's grey is brighter than its green, and would read as on.
+  const trackColor = { true: useColors().success, false: PALETTES.light['content-muted'] };
   return (
     <ListRow
       {...rowProps}

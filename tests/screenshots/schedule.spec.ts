@@ -83,7 +83,7 @@ test('entry that someone else changes', async ({ openApp, t }) => {
   await captureScreen(page, 'schedule/editor-conflict');
   await clickButton(page, t('schedule.conflict.discard'));
   await deleteEntry(owner, entry);
-  await findText(page, t('schedule.editor.deletedElsewhere')).waitFor();
+  await findText(page, t('schedule.editor.deletedElsewhere')).scrollIntoViewIfNeeded();
   await captureScreen(page, 'schedule/editor-deleted');
 });
 
