@@ -31,6 +31,9 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 notifyManager.setNotifyFunction((notify) => act(notify));
