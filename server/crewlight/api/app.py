@@ -4,9 +4,10 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from crewlight.api.body_limit import BodyLimitMiddleware
-from crewlight.api.cache_control import NoStoreMiddleware
+from crewlight.api.cache_control import STATIC_PATH, NoStoreMiddleware
 from crewlight.api.error_handlers import ErrorResponse, register_error_handlers
 from crewlight.api.pages import AppLink
 from crewlight.api.routers import ROUTERS
@@ -49,4 +50,5 @@ def create_app(extra_app_links: Sequence[AppLink] = ()) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount(STATIC_PATH, StaticFiles(packages=[("crewlight", "static")]))
     return app

@@ -1,6 +1,9 @@
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+# Fonts and pictures of the pages. They hold no user data.
+STATIC_PATH = "/static"
+
 
 class NoStoreMiddleware:
     """Defaults Cache-Control to no-store, because a phone's HTTP cache outlives a sign-out."""
@@ -14,4 +17,5 @@ class NoStoreMiddleware:
                 MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
             await send(message)
 
-        await self.app(scope, receive, send_with_default_header)
+        is_static = scope.get("path", "").startswith(f"{STATIC_PATH}/")
+        await self.app(scope, receive, send if is_static else send_with_default_header)

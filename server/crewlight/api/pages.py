@@ -12,7 +12,8 @@ from crewlight.core.templates import render_template
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
-        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+        "default-src 'none'; style-src 'unsafe-inline'; font-src 'self'; img-src 'self';"
+        " form-action 'self'; frame-ancestors 'none'"
     ),
     # Page URLs contain tokens.
     "Referrer-Policy": "no-referrer",

@@ -11,7 +11,7 @@ from fpdf.fonts import TTFFont
 
 from crewlight.call_sheets import styles
 
-FONT_DIRECTORY = Path(__file__).parent / "fonts"
+FONT_DIRECTORY = Path(__file__).parents[1] / "static" / "fonts"
 
 MARGIN = 14
 CELL_PADDING = 2
