@@ -72,6 +72,7 @@ def _build_mail(day: DayState, message: CallMessage, account: Account, token: st
         language=account.language,
         subject=build_title(day, message).translate(account.language),
         paragraphs=build_detail_lines(day, message, account.language),
+        collapse_key=f"call:{day.shoot.id}:{day.date}",
     )
     if message.slot:
         path = CALL_PAGE_PATH.format(token=token, slot_digest=compute_slot_digest(message.slot))

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select
+from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.auth.models import Account
@@ -85,6 +85,18 @@ async def _record_result(
         await session.delete(message)
 
 
+async def _discard_superseded_mails(session: AsyncSession, message: OutboxMessage) -> None:
+    """Prevent an outdated mail from being retried after the delivered `message`."""
+    if collapse_key := message.payload.get("collapse_key"):
+        await session.execute(
+            delete(OutboxMessage).where(
+                OutboxMessage.account_id == message.account_id,
+                OutboxMessage.payload["collapse_key"].astext == collapse_key,
+                OutboxMessage.created_at < message.created_at,
+            )
+        )
+
+
 async def _lock_due_messages(session: AsyncSession, kind: str) -> Sequence[OutboxMessage]:
     # A drain starts every 2 s. Without this lock, a stalled kind would occupy every worker process.
     queue_key = func.hashtextextended(f"outbox:{kind}", 0)
@@ -108,8 +120,13 @@ async def _drain_queue(context: JobContext, kind: str) -> None:
                 return
             deliveries = [_deliver_payload(context, message.payload) for message in messages]
             errors = await asyncio.gather(*deliveries, return_exceptions=True)
-            for message, error in zip(messages, errors, strict=True):
+            results = list(zip(messages, errors, strict=True))
+            for message, error in results:
                 await _record_result(session, message, error)
+            # A second pass, because it can delete a message of this batch.
+            for message, error in results:
+                if error is None:
+                    await _discard_superseded_mails(session, message)
 
 
 async def drain_outbox(context: JobContext) -> None:
