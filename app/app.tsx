@@ -1,5 +1,6 @@
 import '@/global.css';
 
+import { onlineManager } from '@tanstack/react-query';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -16,6 +17,7 @@ import { ToastHost } from '@/components/ui/toast-host';
 import { useAppStartup } from '@/hooks/session/use-app-startup';
 import { type Services, ServicesContext } from '@/lib/device/services';
 import { i18n } from '@/lib/i18n/i18n';
+import { createQueryPersister } from '@/lib/query/query-persister';
 import { useSessionStore } from '@/lib/session/session-store';
 
 void preventAutoHideAsync();
@@ -28,6 +30,11 @@ export function App({ services }: { services: Services }) {
     if (isReady) void hideAsync();
   }, [isReady]);
 
+  // Cached data that breaks a screen would break it again at each restart. Offline it is the only copy.
+  async function discardCache(): Promise<void> {
+    if (accountId && onlineManager.isOnline()) await createQueryPersister(accountId).removeClient();
+  }
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -36,7 +43,7 @@ export function App({ services }: { services: Services }) {
             <ServicesContext value={services}>
               <ThemeScope className="flex-1 bg-background">
                 <StatusBar style="auto" />
-                <ErrorBoundary>
+                <ErrorBoundary onRestart={discardCache}>
                   {/* The key discards every screen and cache when the account changes. */}
                   {isReady && <AccountRoot key={accountId} accountId={accountId} />}
                 </ErrorBoundary>

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { i18n } from '@/lib/i18n/i18n';
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+interface ErrorBoundaryProps {
+  /** Runs before the children mount again. */
+  onRestart: () => Promise<void>;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
@@ -22,7 +28,8 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
           message={i18n.t('common.crash.message')}
           action={{
             label: i18n.t('common.crash.restart'),
-            onPress: () => this.setState({ hasError: false }),
+            onPress: () =>
+              void this.props.onRestart().finally(() => this.setState({ hasError: false })),
           }}
         />
       </View>

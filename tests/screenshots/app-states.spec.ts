@@ -1,6 +1,7 @@
 import { API_URL } from '@/playwright.config';
 import { createUser } from '@/tests/e2e/support/api';
 import { findText } from '@/tests/e2e/support/interactions';
+import { causeRenderError } from '@/tests/e2e/support/render-error';
 import { captureQueryStates } from '@/tests/screenshots/query-states';
 import { captureScreen, test } from '@/tests/screenshots/support';
 
@@ -36,12 +37,7 @@ test('denied permissions', async ({ openApp, t }) => {
 
 test('render error', async ({ openApp, t }) => {
   const page = await openApp(await createUser(), 'about:blank');
-  // React logs the error that the malformed listing causes.
-  page.removeAllListeners('console');
-  await page.route('**/listings?*', (route) =>
-    route.fulfill({ json: { items: [{ id: 'malformed' }], next_cursor: null } }),
-  );
-  await page.goto('/');
+  await causeRenderError(page);
   await findText(page, t('common.crash.title')).waitFor();
   await captureScreen(page, 'app/crash');
 });
