@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { MainNavigator } from '@/app/navigation/main-navigator';
 import { ProfileSetupScreen } from '@/app/profiles/profile-setup-screen';
+import { ListingCardsSkeleton } from '@/components/listings/listing-skeletons';
 import { LinkButton } from '@/components/ui/link-button';
 import { type QueryState, QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { SkeletonRows } from '@/components/ui/skeleton';
+import { TabHeader } from '@/components/ui/screen-header';
 import { useCatalogQuery } from '@/hooks/catalog/use-catalog';
 import { useOwnProfileQuery } from '@/hooks/profiles/use-own-profile';
 import { signOut } from '@/lib/session/sign-out';
@@ -25,8 +26,9 @@ export function SignedInRoot() {
     const refetch = () => Promise.all(queries.map((query) => query.refetch()));
     return (
       <Screen>
-        <View className="px-4 pt-16">
-          <QueryView query={{ ...pendingQuery, refetch }} skeleton={<SkeletonRows rowCount={6} />}>
+        <TabHeader title={t('common.appName')} actions={null} />
+        <View className="px-4 pt-1">
+          <QueryView query={{ ...pendingQuery, refetch }} skeleton={<ListingCardsSkeleton />}>
             {() => null}
           </QueryView>
           {pendingQuery.error && <LinkButton label={t('auth.signOut')} onPress={signOut} />}

@@ -100,7 +100,7 @@ export function Sheet({
             role="heading"
             variant="title"
             numberOfLines={3}
-            className="flex-1 py-2"
+            className="my-2 flex-1"
           >
             {title}
           </Text>

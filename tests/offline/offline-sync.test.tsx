@@ -24,7 +24,10 @@ async function launchAndSync(path = '/') {
     DOCUMENTS_PATH,
     buildPage([buildDocument(), replaced, buildCallSheetDocument()]),
   );
+  // The download then starts inside waitFor, where a store update needs no act().
+  setOnline(false);
   const services = await renderApp(path);
+  setOnline(true);
   await waitFor(() =>
     expect(services.fileStorage.listFiles()).toMatchObject([{ name: 'Day 3.pdf' }]),
   );

@@ -14,6 +14,9 @@ import {
 
 const OPEN_LISTING = /^Gaffer, second unit/;
 
+// In order, so that the longest listing appears in no other capture.
+test.describe.configure({ mode: 'default' });
+
 test('listings', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'));
   await page.getByRole('button', { name: OPEN_LISTING }).waitFor();

@@ -18,6 +18,7 @@ from crewlight.core.i18n import LocalizedText, build_localized_text
 from crewlight.core.links import build_public_url, build_shoot_path
 from crewlight.core.outbox import Mail, MailButton, enqueue_message
 from crewlight.notifications.delivery import (
+    MAIL_FOOTER,
     NotificationContent,
     build_app_button,
     is_reachable_by_mail,
@@ -72,6 +73,7 @@ def _build_mail(day: DayState, message: CallMessage, account: Account, token: st
         language=account.language,
         subject=build_title(day, message).translate(account.language),
         paragraphs=build_detail_lines(day, message, account.language),
+        footer=MAIL_FOOTER.translate(account.language),
         collapse_key=f"call:{day.shoot.id}:{day.date}",
     )
     if message.slot:

@@ -8,6 +8,7 @@ from crewlight.core.settings import get_settings
 
 ShootTab = Literal["overview", "positions", "crew", "schedule", "documents"]
 
+LISTINGS_PATH = "/listings"
 MY_SHOOTS_PATH = "/my-shoots"
 MY_APPLICATIONS_PATH = f"{MY_SHOOTS_PATH}?section=applications"
 OWN_PROFILE_PATH = "/profile"

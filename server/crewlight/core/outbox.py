@@ -31,6 +31,7 @@ class Mail(Schema):
     # Shown in large type: a code or a call time.
     highlight: str | None = None
     button: MailButton | None = None
+    footer: str | None = None
     # Its delivery discards the recipient's earlier, undelivered mails with the same key.
     collapse_key: str | None = None
 

@@ -21,6 +21,10 @@ from crewlight.users.models import User
 
 PUSH_BATCH_SIZE = 200
 OPEN_APP_LABEL = LocalizedText(en="Open in Crewlight", fr="Ouvrir dans Crewlight")
+MAIL_FOOTER = LocalizedText(
+    en="To stop these emails, open Settings, then Notifications, in Crewlight.",
+    fr="Pour ne plus recevoir ces e-mails, ouvrez Réglages, puis Notifications, dans Crewlight.",
+)
 
 Recipients = Sequence[UUID] | Select[UUID]
 
@@ -99,5 +103,6 @@ async def notify_and_mail_users(
             subject=content.title.translate(account.language),
             paragraphs=[content.body.translate(account.language)],
             button=build_app_button(content.target_path, account.language),
+            footer=MAIL_FOOTER.translate(account.language),
         )
         enqueue_message(session, mail, account.id, content.actor_id)

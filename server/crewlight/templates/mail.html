@@ -39,5 +39,8 @@
         {% endif %}
       </div>
     </div>
+    {% if mail.footer %}
+    <p class="detail" style="max-width:412px;margin:16px auto 0;color:#5B6275;font-size:13px;text-align:center">{{ mail.footer }}</p>
+    {% endif %}
   </body>
 </html>

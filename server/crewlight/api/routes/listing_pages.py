@@ -6,7 +6,7 @@ from fastapi.responses import HTMLResponse
 from crewlight.api.dependencies import DatabaseSession, RequestLanguage
 from crewlight.api.pages import PageContent, render_page
 from crewlight.core.i18n import LocalizedText, localize_date_range
-from crewlight.core.links import build_listing_path
+from crewlight.core.links import LISTINGS_PATH, build_listing_path
 from crewlight.listings import queries
 from crewlight.listings.errors import ListingNotFoundError
 from crewlight.positions.descriptions import describe_day_rate
@@ -18,6 +18,10 @@ APPLY_HINT = LocalizedText(
     en="Read the full listing and apply in the app.",
     fr="Lisez l’annonce et postulez dans l’app.",
 )
+BROWSE_HINT = LocalizedText(
+    en="Other jobs and castings are in the app.",
+    fr="D’autres emplois et castings vous attendent dans l’app.",
+)
 
 
 @router.get("/listing/{position_id}")
@@ -26,7 +30,11 @@ async def show_listing_page(
 ) -> HTMLResponse:
     listing = await queries.find_public_listing(session, position_id)
     if listing is None:
-        page = PageContent(title=ListingNotFoundError.message.translate(language))
+        page = PageContent(
+            title=ListingNotFoundError.message.translate(language),
+            paragraphs=[BROWSE_HINT.translate(language)],
+            app_path=LISTINGS_PATH,
+        )
         return render_page(request, language, page, ListingNotFoundError.status_code)
     position, shoot, is_listed = listing
     dates = localize_date_range(shoot.start_date, shoot.end_date).translate(language)
