@@ -6,6 +6,12 @@ import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 const previewPort = Number(process.env.E2E_PORT ?? 8181);
 export const API_URL = `http://localhost:${previewPort + 1}`;
 
+/** Prefers the headless shell, which opens no browser window for each page. */
+function findChromium(): string {
+  const command = 'command -v chromium-headless-shell || command -v chromium';
+  return execSync(command, { encoding: 'utf8' }).trim();
+}
+
 export function buildWebServers(apiArguments = ''): PlaywrightTestConfig['webServer'] {
   return [
     {
@@ -41,8 +47,7 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
     },
   },
 });
