@@ -1,7 +1,7 @@
 """Image decoding, and re-encoding as upright JPEG without metadata."""
 
-from io import BytesIO
 from math import ceil
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 import pillow_heif
@@ -51,6 +51,14 @@ def _decode_image(content: BinaryIO) -> Image.Image:
     return image
 
 
+def _encode_jpeg(image: Image.Image, icc_profile: bytes | None) -> bytes:
+    # Pillow releases the GIL only while it encodes to a file descriptor, not to a BytesIO.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=85, icc_profile=icc_profile)
+        output.seek(0)
+        return output.read()
+
+
 def render_variants(content: BinaryIO) -> dict[FileVariant, bytes]:
     image = _decode_image(content)
     # A CMYK or greyscale profile does not describe the converted pixels.
@@ -60,7 +68,5 @@ def render_variants(content: BinaryIO) -> dict[FileVariant, bytes]:
     variants = {}
     for variant, max_edge in MAX_EDGE_PIXELS.items():
         image.thumbnail((max_edge, max_edge))
-        output = BytesIO()
-        image.save(output, "JPEG", quality=85, icc_profile=icc_profile)
-        variants[variant] = output.getvalue()
+        variants[variant] = _encode_jpeg(image, icc_profile)
     return variants
