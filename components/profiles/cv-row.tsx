@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Cover } from '@/components/ui/cover';
