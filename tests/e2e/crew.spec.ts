@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
 import { createShoot, createUser, PASSWORD } from '@/tests/e2e/support/api';
 import { addMember, createInviteLink } from '@/tests/e2e/support/crew';
 import { test } from '@/tests/e2e/support/fixtures';
-import { clickButton, fillField, findText, openField } from '@/tests/e2e/support/interactions';
+import { clickButton, fillField, findText } from '@/tests/e2e/support/interactions';
+import { registerGaffer } from '@/tests/e2e/support/onboarding';
 
 test('acceptance: Invite link', async ({ openApp }) => {
   const owner = await createUser();
@@ -64,16 +63,7 @@ test('newcomer who opens a link registers, sets up a profile and joins', async (
   const { token } = await createInviteLink(owner, await createShoot(owner));
   const page = await openApp(null, `/invite/${token}`);
 
-  await clickButton(page, 'Create an account');
-  await fillField(page, 'Email', `${randomUUID()}@example.org`);
-  await fillField(page, 'Password', PASSWORD);
-  await clickButton(page, 'Create my account');
-  await fillField(page, 'Name', 'Maëlle Guérin');
-  await openField(page, 'Trades');
-  await page.getByRole('searchbox').fill('gaffer');
-  await page.getByRole('checkbox', { name: 'Gaffer' }).click();
-  await clickButton(page, 'Done');
-  await clickButton(page, /^Save/);
+  await registerGaffer(page);
   await fillField(page, 'Phone number', '06 39 98 23 60');
   await clickButton(page, 'Join');
 

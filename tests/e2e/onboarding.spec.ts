@@ -1,24 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
-import { createUser, PASSWORD } from '@/tests/e2e/support/api';
+import { createUser } from '@/tests/e2e/support/api';
 import { test } from '@/tests/e2e/support/fixtures';
-import { clickButton, fillField, findText, openField } from '@/tests/e2e/support/interactions';
+import { findText } from '@/tests/e2e/support/interactions';
+import { registerGaffer } from '@/tests/e2e/support/onboarding';
 
 test('newcomer registers, sets up a profile and lands on Listings', async ({ openApp }) => {
   const page = await openApp(null);
 
-  await clickButton(page, 'Create an account');
-  await fillField(page, 'Email', `${randomUUID()}@example.org`);
-  await fillField(page, 'Password', PASSWORD);
-  await clickButton(page, 'Create my account');
-  await fillField(page, 'Name', 'Maëlle Guérin');
-  await openField(page, 'Trades');
-  await page.getByRole('searchbox').fill('chef électro');
-  await page.getByRole('checkbox', { name: 'Gaffer' }).click();
-  await clickButton(page, 'Done');
-  await clickButton(page, 'Save and continue');
+  await registerGaffer(page);
 
   await expect(page.getByRole('tab', { name: 'Listings', selected: true })).toBeVisible();
 });

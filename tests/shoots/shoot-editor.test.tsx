@@ -90,6 +90,15 @@ test('closing with changes asks before discarding', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('unsaved changes disable the swipe back', async () => {
+  await openEditor();
+
+  await fillField('Title', 'Low Tide');
+
+  const nativeScreens = screen.root.findAll(({ type }) => type === 'RNSScreen');
+  expect(nativeScreens.at(-1)).toHaveProp('gestureEnabled', false);
+});
+
 test('denied photo access offers to open Settings', async () => {
   const services = await openEditor();
   services.imagePicker.requestAccess.mockResolvedValue(false);
