@@ -18,7 +18,7 @@ export function ShootAbout({ shoot }: { shoot: ShootDetail }) {
       <TextSection title={t('shoots.about')} text={shoot.description} />
       {(safetyNote !== null || hospital !== null) && (
         <View className="-mt-2">
-          <SectionHeader title={t('shoots.safety')} />{' '}
+          <SectionHeader title={t('shoots.safety')} />
           <RowGroup>
             {safetyNote !== null && (
               <ListRow

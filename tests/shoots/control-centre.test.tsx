@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildOwnProfile } from '@/tests/support/fixtures/profiles';
 import { buildShoot } from '@/tests/support/fixtures/shoots';
@@ -77,6 +78,15 @@ test('owner with a crew and no phone number is asked for one', async () => {
   await pressButton(/^Add your phone number/);
 
   expect(await screen.findByLabelText('Phone number')).toBeOnTheScreen();
+});
+
+test('member opens the nearest hospital in maps', async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  await openShoot({ viewer_role: 'member', nearest_hospital: 'Morvan' });
+
+  await pressButton(/^Nearest hospital/);
+
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('q=Morvan'));
 });
 
 test('visitor sees the public page without tabs', async () => {
