@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { useSavedUri } from '@/hooks/documents/use-document-image';
 import type { DocumentActions } from '@/hooks/documents/use-document-overlays';
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
+import { getCallSheetStatus } from '@/lib/documents/call-sheet-status';
 import { formatDocumentOrigin } from '@/lib/documents/document-labels';
 import { getViewedVariant } from '@/lib/documents/save-document';
 import { formatFileSize } from '@/lib/files/file-size';
@@ -23,6 +24,8 @@ const CATEGORY_TILES = {
   other: { icon: 'attach-outline', tone: 'neutral' },
 } as const;
 
+const STATUS_TONES = { current: 'success', outdated: 'accent', replaced: 'neutral' } as const;
+
 interface DocumentRowProps {
   shootDocument: ShootDocument;
   actions: DocumentActions;
@@ -30,10 +33,11 @@ interface DocumentRowProps {
 
 export function DocumentRow({ shootDocument, actions }: DocumentRowProps) {
   const { t } = useTranslation();
-  const { id, name, category, shoot_date, revision_status, size_bytes } = shootDocument;
+  const { id, name, category, shoot_date, size_bytes } = shootDocument;
   const isSaved = useSavedUri(shootDocument, getViewedVariant(shootDocument)) !== null;
   const isBusy = actions.busyDocumentId === id;
-  const isReplaced = revision_status === 'replaced';
+  const status = getCallSheetStatus(shootDocument);
+  const isReplaced = status === 'replaced';
   const { icon, tone } = CATEGORY_TILES[category];
   const remoteStatus = isBusy ? t('documents.downloading') : formatFileSize(size_bytes);
 
@@ -67,12 +71,9 @@ export function DocumentRow({ shootDocument, actions }: DocumentRowProps) {
               isSaved ? t('offline.saved') : remoteStatus,
             )}
           </Text>
-          {revision_status !== null && shoot_date !== null && (
+          {status !== null && shoot_date !== null && (
             <View className="mt-1 flex-row flex-wrap items-center gap-x-2">
-              <Badge
-                label={t(`documents.revision.${revision_status}`)}
-                tone={isReplaced ? 'neutral' : 'success'}
-              />
+              <Badge label={t(`documents.revision.${status}`)} tone={STATUS_TONES[status]} />
               <Text variant="small-strong" color="content-muted">
                 {formatShortDay(shoot_date)}
               </Text>

@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useSavedUri } from '@/hooks/documents/use-document-image';
 import type { ShootDocument } from '@/lib/api/generated/api.schemas';
 import { useServices } from '@/lib/device/services';
+import { getCallSheetStatus } from '@/lib/documents/call-sheet-status';
 import { formatDocumentOrigin } from '@/lib/documents/document-labels';
 
 interface PdfViewerProps {
@@ -22,6 +23,7 @@ export function PdfViewer({ shootDocument, headerActions, onClose }: PdfViewerPr
   const { t } = useTranslation();
   const { PdfView } = useServices();
   const uri = useSavedUri(shootDocument, 'original');
+  const status = getCallSheetStatus(shootDocument);
   if (!PdfView || uri === null) return null;
 
   return (
@@ -33,10 +35,10 @@ export function PdfViewer({ shootDocument, headerActions, onClose }: PdfViewerPr
           leading={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           actions={headerActions}
         />
-        {shootDocument.revision_status === 'replaced' && (
+        {(status === 'outdated' || status === 'replaced') && (
           <Notice
             icon="alert-circle-outline"
-            message={t('documents.revision.replacedNotice')}
+            message={t(`documents.revision.${status}Notice`)}
             className="mx-4 mb-2"
           />
         )}

@@ -31,6 +31,8 @@ function useScheduleMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess: async () => {
+      // The change can outdate a saved call sheet.
+      void invalidateKeys(queryClient, [buildShootKey(shootId, 'documents')]);
       await refetchSchedule();
       showSuccessToast(successMessage);
     },

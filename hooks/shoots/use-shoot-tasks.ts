@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { IconName, Tone } from '@/constants/theme';
 import { useCallDays } from '@/hooks/calls/use-calls';
 import { useCurrentTime } from '@/hooks/calls/use-current-time';
+import { useDocuments } from '@/hooks/documents/use-documents';
 import { usePositions } from '@/hooks/positions/use-positions';
 import { useOwnProfile } from '@/hooks/profiles/use-own-profile';
 import type { ShootDetail } from '@/lib/api/generated/api.schemas';
 import { selectNextDay } from '@/lib/calls/call-selection';
+import { getCallSheetStatus } from '@/lib/documents/call-sheet-status';
 import { formatShortDay } from '@/lib/format/days';
 import { hasWaitingApplicants } from '@/lib/positions/waiting-applicants';
 import { findFirstFreeDate, getFirstRemainingDate } from '@/lib/schedule/schedule-days';
@@ -78,17 +80,25 @@ export function useScheduleTasks(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: days } = useCallDays(shoot.id);
+  const { data: documents } = useDocuments(shoot.id);
   const now = useCurrentTime();
   if (!days || !canEditShootContent(shoot)) return [];
 
   const nextDay = selectNextDay(days, now);
   if (nextDay?.shoot_day) {
+    const isOutdated = documents?.some(
+      (shootDocument) =>
+        shootDocument.shoot_date === nextDay.date &&
+        getCallSheetStatus(shootDocument) === 'outdated',
+    );
     return [
       {
         icon: 'document-text-outline',
-        tone: 'info',
+        tone: isOutdated ? 'accent' : 'info',
         title: t('shoots.tasks.callSheet', { dayNumber: nextDay.shoot_day.day_number }),
-        subtitle: t('shoots.tasks.callSheetHint'),
+        subtitle: t(
+          isOutdated ? 'shoots.tasks.outdatedCallSheetHint' : 'shoots.tasks.callSheetHint',
+        ),
         onPress: () => onOpenCallSheet(nextDay.date),
       },
     ];

@@ -13,7 +13,7 @@ const STALE_DATA: Record<SocketMessage['type'], (QueryKey | ShootResource | 'all
   'room.refused': [myShoots, myCalls],
   'shoot.updated': ['detail', 'positions', 'calls', 'invite', myShoots, myCalls, ownProfile],
   'crew.changed': ['detail', 'crew', 'schedule', 'calls', 'invite', myShoots],
-  'schedule.changed': ['schedule', 'calls', myCalls],
+  'schedule.changed': ['schedule', 'calls', 'documents', myCalls],
   'calls.changed': ['calls', myCalls],
   'document.added': ['documents'],
   'document.deleted': ['documents'],

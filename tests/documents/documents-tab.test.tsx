@@ -45,6 +45,13 @@ test('category chip hides the other categories', async () => {
   expect(screen.queryByText('Harbour permit.pdf')).toBeNull();
 });
 
+test('call sheet that predates a schedule change is not labelled Current', async () => {
+  await openDocuments([buildCallSheetDocument({ is_outdated: true })]);
+
+  expect(screen.getByText('Schedule changed')).toBeOnTheScreen();
+  expect(screen.queryByText('Current')).toBeNull();
+});
+
 test('member is offered neither upload nor deletion', async () => {
   await openDocuments([buildDocument()], 'member');
   expect(screen.queryByRole('button', { name: 'Add document' })).toBeNull();

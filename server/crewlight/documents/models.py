@@ -2,7 +2,7 @@ from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewlight.core.models import Base, CreationTime, PrimaryKey
@@ -40,4 +40,6 @@ class Document(Base):
     name: Mapped[str]
     category: Mapped[DocumentCategory]
     shoot_date: Mapped[date | None]
+    # Set on a call sheet when the schedule of its shoot_date changes.
+    is_outdated: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[CreationTime]

@@ -44,6 +44,7 @@ def _build_document(
         category=document.category,
         shoot_date=document.shoot_date,
         revision_status=revision_status if document.shoot_date else None,
+        is_outdated=document.is_outdated,
         file_url=f"{base_url}/{FileVariant.ORIGINAL}",
         preview_url=f"{base_url}/{FileVariant.PREVIEW}" if file.has_preview else None,
         thumbnail_url=f"{base_url}/{FileVariant.THUMBNAIL}" if file.has_preview else None,

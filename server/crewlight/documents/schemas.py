@@ -39,6 +39,7 @@ class ShootDocument(Schema):
     category: DocumentCategory
     shoot_date: date | None
     revision_status: RevisionStatus | None = Field(description="Null without a shoot_date.")
+    is_outdated: bool = Field(description="The schedule of shoot_date changed after created_at.")
     file_url: str
     preview_url: str | None
     thumbnail_url: str | None

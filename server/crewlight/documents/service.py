@@ -1,6 +1,7 @@
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewlight.core.events import EventType, publish_shoot_event
@@ -65,3 +66,13 @@ async def delete_document(session: AsyncSession, document_id: UUID, user_id: UUI
     await session.delete(document)
     await delete_files(session, StoredFile.id == document.file_id)
     await publish_shoot_event(session, EventType.DOCUMENT_DELETED, shoot_id)
+
+
+async def mark_call_sheets_outdated(
+    session: AsyncSession, shoot_id: UUID, dates: set[date]
+) -> None:
+    await session.execute(
+        update(Document)
+        .where(Document.shoot_id == shoot_id, Document.shoot_date.in_(dates))
+        .values(is_outdated=True)
+    )

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from datetime import date
 from uuid import UUID, uuid5
 
 from sqlalchemy import delete, exists, insert, select, update
@@ -8,6 +9,7 @@ from crewlight.core.events import EventType, publish_shoot_event
 from crewlight.core.idempotency import is_retried_create
 from crewlight.core.queries import enforce_row_limit, require_scalar
 from crewlight.core.schemas import apply_changes
+from crewlight.documents.service import mark_call_sheets_outdated
 from crewlight.schedule.errors import (
     CallTimeRequiredError,
     EmptyDayError,
@@ -65,6 +67,11 @@ async def _insert_entry_members(
     await session.execute(insert(ScheduleEntryMember), rows)
 
 
+async def _propagate_change(session: AsyncSession, shoot_id: UUID, dates: set[date]) -> None:
+    await mark_call_sheets_outdated(session, shoot_id, dates)
+    await publish_shoot_event(session, EventType.SCHEDULE_CHANGED, shoot_id)
+
+
 async def _insert_entries(
     session: AsyncSession, shoot_id: UUID, entries: Sequence[ScheduleEntryDetail]
 ) -> None:
@@ -75,7 +82,7 @@ async def _insert_entries(
     session.add_all(ScheduleEntry(**_build_column_values(entry)) for entry in entries)
     await session.flush()
     await _insert_entry_members(session, shoot_id, entries)
-    await publish_shoot_event(session, EventType.SCHEDULE_CHANGED, shoot_id)
+    await _propagate_change(session, shoot_id, {entry.date for entry in entries})
 
 
 async def _replace_entry(
@@ -91,7 +98,7 @@ async def _replace_entry(
     await session.execute(update(ScheduleEntry).filter_by(id=entry.id).values(values))
     await session.execute(delete(ScheduleEntryMember).filter_by(entry_id=entry.id))
     await _insert_entry_members(session, entry.shoot_id, [entry])
-    await publish_shoot_event(session, EventType.SCHEDULE_CHANGED, entry.shoot_id)
+    await _propagate_change(session, entry.shoot_id, {stored_entry.date, entry.date})
 
 
 async def _require_entry_editor(session: AsyncSession, entry_id: UUID, user_id: UUID) -> UUID:
@@ -143,8 +150,8 @@ async def update_entry(
 
 async def delete_entry(session: AsyncSession, entry_id: UUID, user_id: UUID) -> None:
     shoot_id = await _require_entry_editor(session, entry_id, user_id)
-    await session.execute(delete(ScheduleEntry).filter_by(id=entry_id))
-    await publish_shoot_event(session, EventType.SCHEDULE_CHANGED, shoot_id)
+    statement = delete(ScheduleEntry).filter_by(id=entry_id).returning(ScheduleEntry.date)
+    await _propagate_change(session, shoot_id, set(await session.scalars(statement)))
 
 
 async def copy_day(
