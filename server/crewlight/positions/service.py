@@ -1,5 +1,6 @@
 """Position writes. The caller holds the shoot's lock."""
 
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -93,3 +94,14 @@ async def increment_filled_count(session: AsyncSession, position: Position) -> N
 async def decrement_filled_count(session: AsyncSession, position: Position) -> None:
     position.filled_count -= 1
     await _save_position(session, position)
+
+
+async def move_default_availability(
+    session: AsyncSession, shoot: Shoot, previous_start_date: date
+) -> None:
+    """Keep the positions that were available from the shoot's first day on its first day."""
+    await session.execute(
+        update(Position)
+        .filter_by(shoot_id=shoot.id, available_from=previous_start_date)
+        .values(available_from=shoot.start_date)
+    )
