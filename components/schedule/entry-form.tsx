@@ -10,6 +10,7 @@ import { TextField } from '@/components/ui/form/text-field';
 import { Notice } from '@/components/ui/notice';
 import { type EntryFormOptions, useEntryForm } from '@/hooks/schedule/use-entry-form';
 import { useDeleteEntry } from '@/hooks/schedule/use-schedule-mutations';
+import { useSuggestedCall } from '@/hooks/schedule/use-suggested-call';
 import { limits } from '@/lib/api/generated/limits';
 
 interface EntryFormProps extends EntryFormOptions {
@@ -23,6 +24,7 @@ export function EntryForm({ isNew, onDone, ...options }: EntryFormProps) {
   const { shootId, entryId, date, entries, crew } = options;
   const { form, submitForm, isStored, conflict } = useEntryForm(options);
   const { control } = form;
+  useSuggestedCall(form, entries, isNew);
   const deletion = useDeleteEntry(shootId);
   const isDeleting = deletion.isPending || deletion.isSuccess;
   const isDeletedElsewhere = !isNew && !isStored && !isDeleting;

@@ -41,6 +41,18 @@ export function buildNewEntryValues(entries: ScheduleEntryDetail[], date: string
   };
 }
 
+/** The day's general call, if `values` give chosen members an earlier time. */
+export function findPrecededCall(
+  entries: ScheduleEntryDetail[],
+  { date, call_time, is_next_day, member_ids }: EntryFormValues,
+): ScheduleEntryDetail | undefined {
+  if (member_ids === null || call_time === '' || is_next_day) return undefined;
+  const generalCall = listDayEntries(entries, date).find(
+    (entry) => entry.is_call && entry.member_ids === null,
+  );
+  return generalCall?.call_time && call_time < generalCall.call_time ? generalCall : undefined;
+}
+
 export function buildSavedEntryValues(entry: ScheduleEntryDetail): EntryFormValues {
   return {
     version: entry.version,

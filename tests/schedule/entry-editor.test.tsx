@@ -21,6 +21,19 @@ async function saveIntoConflict() {
   await screen.findByText('This entry has changed');
 }
 
+/** Saves an entry for the lighting crew on a day whose general call is at 07:30. */
+async function addLightingEntry(time: string) {
+  const onCreate = mockRoute('post', '/schedule-entries', buildEntry());
+  await openSchedule([buildEntry({ location: 'Le Conquet harbour' })]);
+  await pressButton('Add entry');
+  await pickDateTime('Time', time);
+  await pressControl('radio', 'Chosen people');
+  await pressControl('checkbox', 'Lighting · 2');
+  await pressButton('Save');
+  await screen.findByText('Schedule updated');
+  return onCreate.mock.lastCall[0].body;
+}
+
 test('first entry of a day is saved as a call for everyone', async () => {
   const onCreate = mockRoute('post', '/schedule-entries', buildEntry());
   await openSchedule([]);
@@ -41,16 +54,21 @@ test('first entry of a day is saved as a call for everyone', async () => {
 });
 
 test('one press chooses every member of a department', async () => {
-  const onCreate = mockRoute('post', '/schedule-entries', buildEntry());
-  await openSchedule([buildEntry()]);
-  await pressButton('Add entry');
+  const entry = await addLightingEntry('09:00');
 
-  await pressControl('radio', 'Chosen people');
-  await pressControl('checkbox', 'Lighting · 2');
-  await pressButton('Save');
+  expect(entry.member_ids).toEqual(['user-maelle', 'user-luc']);
+});
 
-  await screen.findByText('Schedule updated');
-  expect(onCreate.mock.lastCall[0].body.member_ids).toEqual(['user-maelle', 'user-luc']);
+test('entry for chosen members before the general call is a call at its location', async () => {
+  const entry = await addLightingEntry('06:00');
+
+  expect(entry).toMatchObject({ is_call: true, location: 'Le Conquet harbour' });
+});
+
+test('entry for chosen members after the general call is not a call', async () => {
+  const entry = await addLightingEntry('09:00');
+
+  expect(entry).toMatchObject({ is_call: false, location: '' });
 });
 
 test('choosing nobody shows an error under the field', async () => {
