@@ -39,7 +39,7 @@ export function InviteCard({ invite }: { invite: InvitePreview }) {
           title={owner.display_name}
           subtitle={joinDetails(
             t('shoots.owner'),
-            t('invites.accept.crewSize', { count: invite.member_count }),
+            invite.member_count > 1 && t('invites.accept.crewSize', { size: invite.member_count }),
           )}
         />
       </View>

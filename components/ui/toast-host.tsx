@@ -8,16 +8,19 @@ import { Icon } from '@/components/ui/icon';
 import { LinkButton } from '@/components/ui/link-button';
 import { Text } from '@/components/ui/text';
 import { ThemeScope } from '@/components/ui/theme-scope';
+import { useHasOverlay } from '@/hooks/navigation/use-overlay-stack';
 import { hideToast, useToastStore } from '@/lib/feedback/toast-store';
 
 const TOAST_DURATION_MS = 4_500;
 const ACTION_TOAST_DURATION_MS = 9_000;
 // Clears the tab bar and action bars.
 const BOTTOM_OFFSET = 88;
+const TOP_OFFSET = 8;
 
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const hasOverlay = useHasOverlay();
   const invertedScheme = useColorScheme() === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
@@ -34,11 +37,15 @@ export function ToastHost() {
   const { icon, message, action } = toast;
   return (
     <KeyboardStickyView
+      enabled={!hasOverlay}
       style={{
         position: 'absolute',
         left: 0,
         right: 0,
-        bottom: insets.bottom + BOTTOM_OFFSET,
+        // The controls of a sheet are at the bottom.
+        ...(hasOverlay
+          ? { top: insets.top + TOP_OFFSET }
+          : { bottom: insets.bottom + BOTTOM_OFFSET }),
         pointerEvents: action ? 'auto' : 'none',
       }}
     >
