@@ -61,6 +61,8 @@ export function CoverScreen({
         {isCollapsed && <View className="bg-background">{tabStrip}</View>}
       </View>
       <ScrollView
+        // A keyboard can then scroll content that has no control.
+        tabIndex={0}
         refreshControl={
           <RefreshControl {...refreshProps} tintColor="white" progressViewOffset={insets.top} />
         }

@@ -13,7 +13,7 @@ import {
 
 test('notifications', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/notifications');
-  await findText(page, t('notifications.today')).waitFor();
+  await page.getByRole('button', { name: t('notifications.markAllRead') }).waitFor();
   await captureScreen(page, 'notifications/list');
   await page.context().setOffline(true);
   await clickButton(page, t('notifications.markAllRead'));
