@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AlreadyMemberView } from '@/components/invites/already-member-view';
 import { JoinForm } from '@/components/invites/join-form';
@@ -20,13 +21,15 @@ export function InviteAcceptScreen({ navigation, route }: ScreenProps<'InviteAcc
     return (
       <Screen>
         <ScreenHeader title={t('invites.accept.title')} />
-        <EmptyState
-          icon="unlink-outline"
-          tone="neutral"
-          title={query.error.message}
-          message={t('invites.accept.invalidHint')}
-          action={{ label: t('common.goBack'), onPress: navigation.goBack }}
-        />
+        <View className="px-4 pt-1">
+          <EmptyState
+            icon="unlink-outline"
+            tone="neutral"
+            title={query.error.message}
+            message={t('invites.accept.invalidHint')}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+          />
+        </View>
       </Screen>
     );
   }

@@ -59,19 +59,19 @@ export function ProfileSummary({ profile, action }: { profile: Profile; action?:
           <Stat
             count={cvItemCount}
             label={t('profiles.counts.credits', { count: cvItemCount })}
-            className="items-start"
+            className="grow items-start"
           />
           <Stat
             count={profile.follower_count}
             label={t('profiles.counts.followers', { count: profile.follower_count })}
             onPress={() => openFollowList('followers')}
-            className="items-start"
+            className="grow items-start"
           />
           <Stat
             count={profile.following_count}
             label={t('profiles.counts.following', { count: profile.following_count })}
             onPress={() => openFollowList('following')}
-            className="items-start"
+            className="grow items-start"
           />
         </View>
         {action}

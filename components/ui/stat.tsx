@@ -12,14 +12,14 @@ interface StatProps {
   className?: string;
 }
 
-export function Stat({ count, label, onPress, className }: StatProps) {
+export function Stat({ count, label, onPress, className = 'flex-1 items-center' }: StatProps) {
   const { i18n } = useTranslation();
   return (
     <Pressable
       role={onPress && 'button'}
       disabled={!onPress}
       onPress={onPress}
-      className={mergeClassNames('min-h-11 flex-1 items-center active:opacity-60', className)}
+      className={mergeClassNames('min-h-11 active:opacity-60', className)}
     >
       <Text variant="title">{count?.toLocaleString(i18n.language) ?? '–'}</Text>
       <Text variant="small" color="content-muted" className="text-center">
