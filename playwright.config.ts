@@ -48,6 +48,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Hinting rounds glyph widths to pixels, so text would wrap differently from a phone.
+      args: ['--font-render-hinting=none'],
     },
   },
 });

@@ -14,6 +14,9 @@ test('invite sheet', async ({ openApp, t }) => {
   await clickButton(page, t('crew.inviteLink'));
   await findText(page, t('invites.link.share')).waitFor();
   await captureScreen(page, 'invites/sheet');
+  await clickButton(page, t('invites.link.copy'));
+  await findText(page, t('invites.link.copied')).waitFor();
+  await captureScreen(page, 'invites/sheet-copied');
   await clickButton(page, t('invites.revoke.action'));
   await captureScreen(page, 'invites/revocation');
   await clickButton(page, t('invites.revoke.confirm'));

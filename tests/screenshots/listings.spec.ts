@@ -10,6 +10,7 @@ import {
   signInSeedUser,
   test,
   UNMATCHED_TRADE,
+  waitForSheetControl,
 } from '@/tests/screenshots/support';
 
 const OPEN_LISTING = /^Gaffer, second unit/;
@@ -81,6 +82,7 @@ test('listing detail and Apply sheet', async ({ openApp, t }) => {
   await clickButton(page, /^Best boy electric/);
   await captureScreen(page, 'listings/detail');
   await clickButton(page, t('listings.apply.action'));
+  await waitForSheetControl(page.getByRole('textbox'));
   await fillField(
     page,
     t('listings.apply.message', { name: 'Inès' }),
@@ -109,6 +111,7 @@ test('listing with the longest values', async ({ openApp, t }) => {
   await captureScreen(page, 'listings/list-long');
   await card.click();
   await clickButton(page, t('listings.apply.action'));
+  await waitForSheetControl(page.getByRole('textbox'));
   await page.getByRole('textbox').fill(buildLongText(1100));
   await clickButton(page, t('listings.apply.submit'));
   await captureScreen(page, 'listings/detail-apply-sheet-long');

@@ -1,12 +1,17 @@
 import { clickButton, findText } from '@/tests/e2e/support/interactions';
-import { captureScreen, signInSeedUser, test } from '@/tests/screenshots/support';
+import {
+  captureScreen,
+  signInSeedUser,
+  test,
+  waitForSheetControl,
+} from '@/tests/screenshots/support';
 
 test('settings', async ({ openApp, t }) => {
   const page = await openApp(await signInSeedUser('maelle'), '/settings');
   await findText(page, t('settings.editProfile')).waitFor();
   await captureScreen(page, 'settings/top');
   await clickButton(page, new RegExp(`^${t('settings.language.title')}`));
-  await page.getByRole('radio').last().hover();
+  await waitForSheetControl(page.getByRole('radio').last());
   await captureScreen(page, 'settings/language-sheet');
   await clickButton(page, t('common.close'));
   await findText(page, /^Crewlight \d/).scrollIntoViewIfNeeded();

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { createInstance } from 'i18next';
 
 import { en } from '@/lib/i18n/en';
@@ -44,6 +44,11 @@ export function getSeedShootId(key: string) {
 
 export function buildLongText(length: number) {
   return 'Intermittente exceptionnellement disponible à Saint-Rémy '.repeat(60).slice(0, length);
+}
+
+/** Acting on a sheet while it rises makes the browser scroll its container, which displaces it. */
+export async function waitForSheetControl(control: Locator) {
+  await expect(control).toBeInViewport({ ratio: 1 });
 }
 
 export function buildCapturePath(name: string, extension: string) {
